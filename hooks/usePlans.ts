@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+
+import type { Plans } from '../types/billing';
+import { useActions } from './useAppState';
+
+export type PlansResult = Plans | 'loading' | 'unavailable';
+
+/** Loads the store's plans when the component mounts, and again on reloadPlans. */
+export function usePlans(): { plans: PlansResult; reloadPlans: () => void } {
+  const { loadPlans } = useActions();
+  const [plans, setPlans] = useState<PlansResult>('loading');
+
+  useEffect(() => {
+    if (plans === 'loading') {
+      loadPlans().then(setPlans, () => setPlans('unavailable'));
+    }
+  }, [loadPlans, plans]);
+
+  return { plans, reloadPlans: () => setPlans('loading') };
+}

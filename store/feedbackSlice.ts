@@ -1,0 +1,25 @@
+import { saveFeedback } from '../database/feedbackRepository';
+import type { ForecastFeedback } from '../types/cycle';
+import type { FeedbackActions, SliceContext } from './types';
+
+export function createFeedbackSlice(context: SliceContext): FeedbackActions {
+  const { getState, setState, writeData } = context;
+
+  return {
+    async saveVerdict(day, verdict) {
+      await writeData(async (database) => {
+        const { feedback } = getState();
+        const previousEntry = feedback.find(({ date }) => date === day.date);
+        const entry: ForecastFeedback = {
+          date: day.date,
+          levelShown: previousEntry?.levelShown ?? day.level,
+          phaseShown: previousEntry?.phaseShown ?? day.phase,
+          verdict,
+          markedAt: Date.now(),
+        };
+        await saveFeedback(database, entry);
+        setState({ feedback: [...feedback.filter(({ date }) => date !== day.date), entry] });
+      });
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { shallow } from 'zustand/shallow';
+
+import { deleteMarks, insertMark, loadMarks } from '../database/importantMarkRepository';
+import { createMark } from '../domain/importantMarks';
+import { planReminders } from '../domain/reminders';
+import type { CalendarEventRef } from '../types/calendar';
+import type { ReminderNotification } from '../types/services';
+import { selectLocalization, selectMarkMatches, selectProfile } from './selectors';
+import type { AppState, ReminderActions, SliceContext } from './types';
+
+function buildNotifications(state: AppState): ReminderNotification[] {
+  const { getText, formatTitle } = selectLocalization(state);
+  const { reminderTime } = state.settings;
+  const clock = { reminderTime, now: Date.now(), timeZone: state.timeZone };
+  const reminders = planReminders(selectMarkMatches(state), selectProfile(state), clock);
+  return reminders.map(({ id, fireAt, date, title, level }) => ({
+    id,
+    fireAt,
+    date,
+    body: getText('reminder.notification', {
+      title: formatTitle(title),
+      level: getText(`level.${level}`),
+    }),
+  }));
+}
+
+export function createReminderSlice(context: SliceContext): ReminderActions {
+  const { services, getState, setState, enqueueTask, writeData } = context;
+  const { notifications } = services;
+  // A force-stop clears Android's alarms but leaves them listed, so the list is trusted only
+  // after this process has scheduled every reminder once.
+  let hasScheduledSinceLaunch = false;
+
+  function getChannelName() {
+    return selectLocalization(getState()).getText('reminder.channel');
+  }
+
+  function listEventMarks({ eventId, start }: CalendarEventRef) {
+    return selectMarkMatches(getState())
+      .filter(({ event }) => event.eventId === eventId && event.start === start)
+      .map(({ mark }) => mark);
+  }
+
+  /** Returns null while the events are unknown, in which case no reminder may change. */
+  async function getExpectedNotifications() {
+    if (!getState().entitlement.premium || (await notifications.getPermission()) !== 'granted') {
+      return [];
+    }
+    const { calendarStatus } = getState();
+    const areEventsUnknown = calendarStatus === 'loading' || calendarStatus === 'failed';
+    return areEventsUnknown ? null : buildNotifications(getState());
+  }
+
+  async function replaceNotifications(expectedNotifications: ReminderNotification[]) {
+    const scheduledNotifications = await notifications.listScheduled();
+    for (const { id } of scheduledNotifications) {
+      if (!expectedNotifications.some((expected) => expected.id === id)) {
+        await notifications.cancelNotification(id);
+      }
+    }
+    for (const expected of expectedNotifications) {
+      const isScheduled = scheduledNotifications.some((scheduled) => shallow(scheduled, expected));
+      if (!isScheduled || !hasScheduledSinceLaunch) {
+        await notifications.scheduleNotification(expected, getChannelName());
+      }
+    }
+    hasScheduledSinceLaunch = true;
+  }
+
+  async function reconcileReminders() {
+    try {
+      await enqueueTask(async () => {
+        const expectedNotifications = await getExpectedNotifications();
+        if (expectedNotifications !== null) {
+          await replaceNotifications(expectedNotifications);
+        }
+      });
+    } catch {
+      getState().actions.showMessage('error.reminderFailed');
+    }
+  }
+
+  async function requestNotificationPermission() {
+    try {
+      setState({ notificationPermission: await notifications.requestPermission(getChannelName()) });
+    } catch {
+      getState().actions.showMessage('error.permissionFailed');
+    }
+    await reconcileReminders();
+  }
+
+  return {
+    reconcileReminders,
+    requestNotificationPermission,
+
+    async toggleImportant(event) {
+      await writeData(async (database) => {
+        const marks = listEventMarks(event);
+        if (marks.length > 0) {
+          await deleteMarks(database, marks);
+        } else {
+          await insertMark(database, createMark(event, Date.now(), getState().timeZone));
+        }
+        setState({ marks: await loadMarks(database) });
+      });
+
+      const canPrompt = ['undetermined', 'denied'].includes(getState().notificationPermission);
+      if (canPrompt && listEventMarks(event).length > 0) {
+        await requestNotificationPermission();
+      } else {
+        await reconcileReminders();
+      }
+    },
+  };
+}

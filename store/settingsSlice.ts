@@ -1,0 +1,32 @@
+import { saveSettings } from '../database/settingsRepository';
+import { toggleCalendarId } from '../domain/calendarSelection';
+import type { Settings } from '../types/settings';
+import { selectSelectedCalendarIds } from './selectors';
+import type { SettingsActions, SliceContext } from './types';
+
+export function createSettingsSlice(context: SliceContext): SettingsActions {
+  const { getState, setState, writeData } = context;
+
+  /** getChanges runs on the queue, so it sees the result of every earlier change. */
+  function writeSettings(getChanges: () => Partial<Settings>) {
+    return writeData(async (database) => {
+      const settings = { ...getState().settings, ...getChanges() };
+      await saveSettings(database, settings);
+      setState({ settings });
+    });
+  }
+
+  return {
+    async updateSettings(changes) {
+      await writeSettings(() => changes);
+      await getState().actions.reconcileReminders();
+    },
+
+    async toggleCalendar(calendarId) {
+      await writeSettings(() => ({
+        includedCalendarIds: toggleCalendarId(selectSelectedCalendarIds(getState()), calendarId),
+      }));
+      await getState().actions.refreshCalendar();
+    },
+  };
+}
