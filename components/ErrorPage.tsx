@@ -1,0 +1,39 @@
+import type { PropsWithChildren } from 'react';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLocalization } from '../hooks/useLocalization';
+import AppButton from './AppButton';
+import AppText from './AppText';
+import CoverIllustration from './CoverIllustration';
+import SheetScreen from './SheetScreen';
+
+type ErrorPageProps = PropsWithChildren<{
+  title: string;
+  description: string;
+  onRetry: () => void;
+}>;
+
+/** children follow the Retry button. */
+const ErrorPage = ({ title, description, onRetry, children }: ErrorPageProps) => {
+  const { getText } = useLocalization();
+  useAnnouncement(title);
+
+  return (
+    <SheetScreen
+      header={<CoverIllustration level="sensitive" />}
+      footer={
+        <>
+          <AppButton label={getText('common.retry')} onPress={onRetry} />
+          {children}
+        </>
+      }
+    >
+      <AppText role="heading" variant="headline">
+        {title}
+      </AppText>
+      <AppText color="secondary">{description}</AppText>
+    </SheetScreen>
+  );
+};
+
+export default ErrorPage;

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useBottomPadding } from '../hooks/useBottomPadding';
+import { RADIUS, SPACING } from '../theme/metrics';
+import { defineThemedStyles } from '../theme/themeContext';
+import TopBar from './TopBar';
+
+type PanelScreenProps = PropsWithChildren<{ title: string }>;
+
+/** A top bar above a rounded panel in which children scroll. */
+const PanelScreen = ({ title, children }: PanelScreenProps) => {
+  const navigation = useNavigation();
+  const bottomPadding = useBottomPadding();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.screen}>
+      <TopBar title={title} onBack={() => navigation.goBack()} />
+      <View style={styles.panel}>
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.content, bottomPadding]}>
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = defineThemedStyles((palette) => ({
+  screen: { flex: 1, gap: SPACING.xs },
+  panel: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    backgroundColor: palette.panel,
+  },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+}));
+
+export default PanelScreen;

@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import { ICON_SIZE, TILE_SIZE, TOUCH_TARGET } from '../theme/metrics';
+import { defineThemedStyles, usePalette } from '../theme/themeContext';
+import Touchable from './Touchable';
+
+type RoundButtonProps = {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  variant?: 'translucent' | 'tonal' | 'plain';
+  isDisabled?: boolean;
+};
+
+const RoundButton = ({
+  icon: Icon,
+  label,
+  onPress,
+  variant = 'translucent',
+  isDisabled,
+}: RoundButtonProps) => {
+  const palette = usePalette();
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      hitSlop={(TOUCH_TARGET - TILE_SIZE) / 2}
+      onPress={onPress}
+      style={[styles.button, styles[variant]]}
+    >
+      <Icon size={ICON_SIZE.medium} color={variant === 'tonal' ? palette.primary : palette.text} />
+    </Touchable>
+  );
+};
+
+const useStyles = defineThemedStyles((palette) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: TILE_SIZE / 2,
+  },
+  translucent: { backgroundColor: palette.controlBackground },
+  tonal: { backgroundColor: palette.primaryContainer },
+  plain: { backgroundColor: 'transparent' },
+}));
+
+export default RoundButton;

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+import AppText from './AppText';
+
+type SectionHeadingProps = { title: string };
+
+const SectionHeading = ({ title }: SectionHeadingProps) => (
+  <AppText role="heading" variant="labelStrong" color="secondary" style={styles.heading}>
+    {title}
+  </AppText>
+);
+
+const styles = StyleSheet.create({
+  heading: { padding: SPACING.sm },
+});
+
+export default SectionHeading;

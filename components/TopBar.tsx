@@ -1,0 +1,49 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocalization } from '../hooks/useLocalization';
+import { SPACING, TOP_BAR_HEIGHT } from '../theme/metrics';
+import AppText from './AppText';
+import RoundButton from './RoundButton';
+
+type TopBarProps = PropsWithChildren<{
+  title: string;
+  /** Absent on the home screen, whose title is the app's name. */
+  onBack?: () => void;
+}>;
+
+/** children are the trailing buttons. */
+const TopBar = ({ title, onBack, children }: TopBarProps) => {
+  const { getText } = useLocalization();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.bar, { marginTop: insets.top }]}>
+      {onBack && <RoundButton icon={ArrowLeft} label={getText('common.back')} onPress={onBack} />}
+      <AppText
+        role="heading"
+        variant={onBack ? 'barTitle' : 'brand'}
+        style={[styles.title, !onBack && styles.brand]}
+      >
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: TOP_BAR_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  title: { flex: 1 },
+  brand: { paddingLeft: SPACING.sm },
+});
+
+export default TopBar;

@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import App from './App';
+import { createDeviceServices } from './services';
+import { installErrorRedaction } from './services/errorReporting';
+
+if (!__DEV__) {
+  installErrorRedaction();
+}
+void preventAutoHideAsync();
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,64 @@
+import { useCallback, useEffect } from 'react';
+
+import PanelList from '../../components/PanelList';
+import { useAppState } from '../../hooks/useAppState';
+import { useDayEvents } from '../../hooks/useDayEvents';
+import { selectDay } from '../../store/selectors';
+import { usePalette } from '../../theme/themeContext';
+import type { IsoDate } from '../../types/cycle';
+import type { ScreenProps } from '../../types/navigation';
+import DayHeader from './components/DayHeader';
+import DayIntroduction from './components/DayIntroduction';
+import DayTips from './components/DayTips';
+import DayTopBar from './components/DayTopBar';
+import EventRow from './components/EventRow';
+
+/** The rows that fit below the header. */
+const INITIAL_EVENT_COUNT = 7;
+
+const DayDetailScreen = ({ navigation, route }: ScreenProps<'DayDetail'>) => {
+  const { date } = route.params;
+  const day = useAppState((state) => selectDay(state, date));
+  const events = useDayEvents(date);
+  const palette = usePalette();
+
+  // The date leaves the horizon when premium lapses.
+  useEffect(() => {
+    if (day === undefined) {
+      navigation.popTo('Forecast');
+    }
+  }, [day, navigation]);
+
+  const openDay = useCallback(
+    (nextDate: IsoDate) => navigation.setParams({ date: nextDate }),
+    [navigation],
+  );
+
+  if (day === undefined) {
+    return null;
+  }
+
+  return (
+    <PanelList
+      testID="day-detail"
+      scrollResetKey={date}
+      topBar={<DayTopBar date={date} onOpenDay={openDay} />}
+      header={<DayHeader day={day} />}
+      headerColor={palette.level[day.level].gradientStart}
+      panelHeader={<DayIntroduction day={day} hasEvents={events.length > 0} onOpenDay={openDay} />}
+      data={events}
+      renderItem={({ item, index }) => (
+        <EventRow
+          event={item}
+          day={day}
+          isFirst={index === 0}
+          isLast={index === events.length - 1}
+        />
+      )}
+      initialNumToRender={INITIAL_EVENT_COUNT}
+      ListFooterComponent={<DayTips day={day} events={events} />}
+    />
+  );
+};
+
+export default DayDetailScreen;
