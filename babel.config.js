@@ -1,7 +1,11 @@
 module.exports = {
   presets: ['babel-preset-expo'],
   env: {
-    // Bundles only the Paper components that are imported.
-    production: { plugins: ['react-native-paper/babel'] },
+    production: {
+      // Bundles only the Paper components that are imported.
+      plugins: [
+        ['react-native-paper/babel', { mappings: require.resolve('./scripts/paperMappings') }],
+      ],
+    },
   },
 };

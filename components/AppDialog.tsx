@@ -8,15 +8,19 @@ import { defineThemedStyles } from '../theme/themeContext';
 import AppButton from './AppButton';
 import AppText from './AppText';
 
+const MAX_DIALOG_WIDTH = 340;
+
 type AppDialogProps = PropsWithChildren<{
   title: string;
   onDismiss: () => void;
   /** Shown after Cancel. */
   confirmButton?: ReactNode;
+  /** Keeps the dialog clear of the keyboard. */
+  isTopAligned?: boolean;
 }>;
 
 /** Built on Paper's Modal, because its Dialog labels the backdrop in English only. */
-const AppDialog = ({ title, onDismiss, confirmButton, children }: AppDialogProps) => {
+const AppDialog = ({ title, onDismiss, confirmButton, isTopAligned, children }: AppDialogProps) => {
   const { getText } = useLocalization();
   const styles = useStyles();
 
@@ -26,6 +30,7 @@ const AppDialog = ({ title, onDismiss, confirmButton, children }: AppDialogProps
         visible
         overlayAccessibilityLabel={getText('common.close')}
         onDismiss={onDismiss}
+        style={isTopAligned && styles.topAligned}
         contentContainerStyle={styles.dialog}
       >
         <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
@@ -49,9 +54,12 @@ const AppDialog = ({ title, onDismiss, confirmButton, children }: AppDialogProps
 };
 
 const useStyles = defineThemedStyles((palette) => ({
+  topAligned: { justifyContent: 'flex-start', paddingTop: SPACING.lg },
   dialog: {
-    maxHeight: '90%',
-    marginHorizontal: SPACING.xxl,
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: MAX_DIALOG_WIDTH,
+    maxHeight: '94%',
     borderRadius: RADIUS.panel,
     backgroundColor: palette.card,
   },

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { InteractionManager } from 'react-native';
 
 import App from '../../App';
 import { createDatabaseFile } from '../../services/databaseFile';
@@ -19,6 +20,7 @@ import { emulateFontScale } from './fontScale';
 import { SCENARIOS, type Scenario } from './scenarios';
 import { seedScenario } from './seedScenario';
 
+const LIST_BATCH_DEADLINE_MS = 16;
 const PERIOD_DAY_OFFSETS = [-3, -32, -62, -90, -120];
 
 function reportExternalScreen(screenName: string): void {
@@ -84,6 +86,10 @@ export async function loadBrowserApp(): Promise<{ default: ComponentType }> {
   if (parameters.has('fontScale')) {
     emulateFontScale(Number(parameters.get('fontScale')));
   }
+
+  // A deadline makes react-native-web render list batches on timers, as a phone does. Without one it
+  // waits for idle callbacks, which headless Chromium can withhold indefinitely.
+  InteractionManager.setDeadline(LIST_BATCH_DEADLINE_MS);
 
   const services: Services = { ...fakes, databaseFile, system };
   const BrowserApp = () => (

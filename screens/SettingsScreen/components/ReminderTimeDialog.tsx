@@ -1,42 +1,79 @@
-import { en, ja, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import Clock from 'lucide-react-native/icons/clock';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { en, ja, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
+import AppButton from '../../../components/AppButton';
+import AppDialog from '../../../components/AppDialog';
+import AppText from '../../../components/AppText';
+import RoundButton from '../../../components/RoundButton';
 import { useActions, useAppState } from '../../../hooks/useAppState';
 import { useLocalization } from '../../../hooks/useLocalization';
+import { SPACING } from '../../../theme/metrics';
+import { buildClockTime, parseClockTime } from '../../../utils/clockTime';
 
 registerTranslation('en', en);
 registerTranslation('ja', ja);
 
 type ReminderTimeDialogProps = { onDismiss: () => void };
 
+/** TimePickerModal is wider than a 320 dp screen and has an English-only label. */
 const ReminderTimeDialog = ({ onDismiss }: ReminderTimeDialogProps) => {
-  const reminderTime = useAppState((state) => state.settings.reminderTime);
+  const savedTime = useAppState((state) => state.settings.reminderTime);
   const uses24HourClock = useAppState((state) => state.deviceLocale.uses24HourClock);
   const { updateSettings } = useActions();
   const { getText, language } = useLocalization();
-  const [hours, minutes] = reminderTime.split(':').map(Number);
+  const [reminderTime, setReminderTime] = useState(savedTime);
+  const [focusedField, setFocusedField] = useState<'hours' | 'minutes'>('hours');
+  const [isTyping, setIsTyping] = useState(false);
 
-  const handleConfirm = (time: { hours: number; minutes: number }) => {
-    // The picker reports midnight as hour 24 on its 24-hour dial.
-    const parts = [time.hours % 24, time.minutes].map((part) => String(part).padStart(2, '0'));
+  const handleSave = () => {
     onDismiss();
-    void updateSettings({ reminderTime: parts.join(':') });
+    void updateSettings({ reminderTime });
   };
 
   return (
-    <TimePickerModal
-      visible
-      locale={language}
-      hours={hours}
-      minutes={minutes}
-      // The picker's AM and PM labels cannot be translated.
-      use24HourClock={uses24HourClock || language === 'ja'}
-      label={getText('settings.reminderTimeHint')}
-      cancelLabel={getText('common.cancel')}
-      confirmLabel={getText('common.save')}
-      onConfirm={handleConfirm}
+    <AppDialog
+      title={getText('settings.reminderTime')}
+      isTopAligned={isTyping}
       onDismiss={onDismiss}
-    />
+      confirmButton={<AppButton isCompact label={getText('common.save')} onPress={handleSave} />}
+    >
+      <View style={styles.header}>
+        <AppText variant="label" color="secondary" style={styles.hint}>
+          {getText('settings.reminderTimeHint')}
+        </AppText>
+        <RoundButton
+          variant="tonal"
+          icon={isTyping ? Clock : Keyboard}
+          label={getText(isTyping ? 'settings.useDial' : 'settings.typeTime')}
+          onPress={() => setIsTyping(!isTyping)}
+        />
+      </View>
+      <View style={styles.picker}>
+        <TimePicker
+          {...parseClockTime(reminderTime)}
+          locale={language}
+          // The picker's AM and PM labels cannot be translated.
+          use24HourClock={uses24HourClock || language === 'ja'}
+          inputType={isTyping ? 'keyboard' : 'picker'}
+          focused={focusedField}
+          onFocusInput={setFocusedField}
+          onChange={({ hours, minutes, focused }) => {
+            setReminderTime(buildClockTime(hours, minutes));
+            setFocusedField(focused ?? focusedField);
+          }}
+        />
+      </View>
+    </AppDialog>
   );
 };
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: -SPACING.sm },
+  hint: { flex: 1 },
+  picker: { alignItems: 'center' },
+});
 
 export default ReminderTimeDialog;

@@ -1,0 +1,22 @@
+import path from 'node:path';
+import { AndroidConfig, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+
+const DEBUG_BUILD_TYPES = ['debug', 'debugOptimized'];
+
+/** The main manifest blocks INTERNET. Debug builds get it back, to load the bundle from Metro. */
+const withDebugInternet: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const sourceDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src');
+      for (const buildType of DEBUG_BUILD_TYPES) {
+        const manifestPath = path.join(sourceDirectory, buildType, 'AndroidManifest.xml');
+        const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
+        AndroidConfig.Permissions.ensurePermission(manifest, 'android.permission.INTERNET');
+        await AndroidConfig.Manifest.writeAndroidManifestAsync(manifestPath, manifest);
+      }
+      return modConfig;
+    },
+  ]);
+
+export default withDebugInternet;
