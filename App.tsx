@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
@@ -7,11 +6,12 @@ import AppProviders from './components/AppProviders';
 import ErrorBoundary from './components/ErrorBoundary';
 import NoticeSnackbar from './components/NoticeSnackbar';
 import { AppContext } from './hooks/useAppState';
+import { useFontsReady } from './hooks/useFontsReady';
 import Navigator from './navigation/Navigator';
 import DatabaseErrorScreen from './screens/DatabaseErrorScreen';
 import UnexpectedErrorScreen from './screens/UnexpectedErrorScreen';
 import { createAppStore } from './store/createAppStore';
-import { FONT_FILES } from './theme/typography';
+import { selectLocalization } from './store/selectors';
 import type { Services } from './types/services';
 
 type AppProps = { services: Services };
@@ -28,8 +28,8 @@ function renderErrorFallback(onRetry: () => void) {
 const App = ({ services }: AppProps) => {
   const [context] = useState(() => ({ services, store: createAppStore(services) }));
   const databaseStatus = useStore(context.store, (state) => state.databaseStatus);
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const isLoaded = databaseStatus !== 'loading' && (areFontsLoaded || fontError !== null);
+  const areFontsReady = useFontsReady(useStore(context.store, selectLocalization).language);
+  const isLoaded = databaseStatus !== 'loading' && areFontsReady;
 
   useEffect(() => {
     void context.store.getState().actions.loadDatabase();

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { Animated, View, type FlatList, type FlatListProps } from 'react-native';
 
 import { useBottomPadding } from '../hooks/useBottomPadding';
@@ -9,7 +9,7 @@ import { defineThemedStyles } from '../theme/themeContext';
 const BAR_FADE_RANGE = [0, SPACING.xxl];
 
 /** The number of screen heights that stay mounted. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
 /** Small batches leave time between them to answer a tap. */
 const RENDER_BATCH_SIZE = 4;
 
@@ -24,8 +24,7 @@ type PanelListProps<Item> = FlatListProps<Item> & {
   headerColor: string;
   /** The content of the panel above the first item. */
   panelHeader: ReactNode;
-  /** The list returns to its top when this changes. */
-  scrollResetKey?: string;
+  ref?: Ref<FlatList<Item>>;
 };
 
 /** One virtualized list of a header and a rounded panel, below a top bar that stays in place. */
@@ -34,17 +33,11 @@ const PanelList = <Item,>({
   header,
   headerColor,
   panelHeader,
-  scrollResetKey,
   ...listProps
 }: PanelListProps<Item>) => {
   const [{ barOpacity, handleScroll }] = useState(createScrollAnimation);
   const bottomPadding = useBottomPadding();
-  const listRef = useRef<FlatList<Item>>(null);
   const styles = useStyles();
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
 
   return (
     <View style={styles.screen}>
@@ -59,7 +52,6 @@ const PanelList = <Item,>({
       <View style={[styles.overscroll, { backgroundColor: headerColor }]} />
       <AnimatedList
         {...listProps}
-        ref={listRef}
         windowSize={WINDOW_SIZE}
         maxToRenderPerBatch={RENDER_BATCH_SIZE}
         contentContainerStyle={[styles.content, bottomPadding]}
@@ -70,7 +62,6 @@ const PanelList = <Item,>({
             <View style={styles.panelHeader}>{panelHeader}</View>
           </>
         }
-        ListFooterComponentStyle={styles.footer}
       />
     </View>
   );
@@ -112,6 +103,7 @@ const useStyles = defineThemedStyles((palette) => ({
   overscroll: { position: 'absolute', width: '100%', height: '50%' },
   content: { flexGrow: 1, backgroundColor: palette.panel },
   panelHeader: {
+    minHeight: RADIUS.panel,
     marginTop: -RADIUS.panel,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
@@ -119,7 +111,6 @@ const useStyles = defineThemedStyles((palette) => ({
     borderTopRightRadius: RADIUS.panel,
     backgroundColor: palette.panel,
   },
-  footer: { paddingHorizontal: SPACING.lg },
 }));
 
 export default PanelList;

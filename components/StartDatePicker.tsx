@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_START_AGE_DAYS } from '../constants/cycle';
@@ -71,4 +71,4 @@ const styles = StyleSheet.create({
   month: { flex: 1, paddingLeft: SPACING.xs },
 });
 
-export default StartDatePicker;
+export default memo(StartDatePicker);

@@ -37,12 +37,12 @@ export function createCalendarFake(): CalendarFake {
       if (fake.isFailing) {
         throw new Error('CalendarFake.isFailing is true');
       }
-      const events = fake.events
+      const eventsAtRequest = fake.events;
+      await waitForDelay(fake.delayMs);
+      return eventsAtRequest
         .filter((event) => calendarIds.includes(event.calendarId))
         .map((event) => moveToTimeZone(event, timeZone))
         .filter((event) => isOverlapping(event, range));
-      await waitForDelay(fake.delayMs);
-      return events;
     },
   };
   return fake;

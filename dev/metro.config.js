@@ -1,7 +1,8 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const { createMetroConfig } = require('../scripts/createMetroConfig');
+
+const config = createMetroConfig(__dirname);
 // The app's source is in the parent directory.
 config.watchFolders = [path.resolve(__dirname, '..')];
 // expo-sqlite runs as WebAssembly in a browser.

@@ -18,6 +18,7 @@ import SetupScreen from '../screens/SetupScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { buildNavigatorTheme } from '../theme/libraryThemes';
 import type { RouteParameters } from '../types/navigation';
+import DeferredLocalization from './DeferredLocalization';
 import { useExternalNavigation } from './useExternalNavigation';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -35,6 +36,7 @@ const Navigator = () => {
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator
+        screenLayout={({ children }) => <DeferredLocalization>{children}</DeferredLocalization>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         {onboardingDone ? (

@@ -1,5 +1,5 @@
-import { deleteMarks, loadMarks } from '../database/importantMarkRepository';
 import { createRequestSequence } from '../utils/concurrency';
+import { removeMarks } from './markWrites';
 import { readCalendar } from './readCalendar';
 import type { CalendarActions, SliceContext } from './types';
 
@@ -19,10 +19,7 @@ export function createCalendarSlice(context: SliceContext): CalendarActions {
 
     setState(calendarState);
     if (orphanedMarks.length > 0) {
-      await writeData(async (database) => {
-        await deleteMarks(database, orphanedMarks);
-        setState({ marks: await loadMarks(database) });
-      });
+      await writeData((database) => removeMarks(context, database, orphanedMarks));
     }
     await getState().actions.reconcileReminders();
   }

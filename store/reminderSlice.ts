@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/shallow';
 
-import { deleteMarks, insertMark, loadMarks } from '../database/importantMarkRepository';
 import { createMark } from '../domain/importantMarks';
 import { planReminders } from '../domain/reminders';
 import type { CalendarEventRef } from '../types/calendar';
 import type { ReminderNotification } from '../types/services';
+import { addMark, removeMarks } from './markWrites';
 import { selectLocalization, selectMarkMatches, selectProfile } from './selectors';
 import type { AppState, ReminderActions, SliceContext } from './types';
 
@@ -97,11 +97,10 @@ export function createReminderSlice(context: SliceContext): ReminderActions {
       await writeData(async (database) => {
         const marks = listEventMarks(event);
         if (marks.length > 0) {
-          await deleteMarks(database, marks);
+          await removeMarks(context, database, marks);
         } else {
-          await insertMark(database, createMark(event, Date.now(), getState().timeZone));
+          await addMark(context, database, createMark(event, Date.now(), getState().timeZone));
         }
-        setState({ marks: await loadMarks(database) });
       });
 
       const canPrompt = ['undetermined', 'denied'].includes(getState().notificationPermission);

@@ -6,16 +6,16 @@ import { ZenMaruGothic_500Medium } from '@expo-google-fonts/zen-maru-gothic/500M
 import { ZenMaruGothic_700Bold } from '@expo-google-fonts/zen-maru-gothic/700Bold';
 import { StyleSheet } from 'react-native';
 
-export const FONT_FILES = {
+export const LATIN_FONTS = {
   Figtree_400Regular,
   Figtree_500Medium,
   Figtree_600SemiBold,
   Fraunces_600SemiBold,
-  ZenMaruGothic_500Medium,
-  ZenMaruGothic_700Bold,
 };
 
-type FontFamily = keyof typeof FONT_FILES;
+export const JAPANESE_FONTS = { ZenMaruGothic_500Medium, ZenMaruGothic_700Bold };
+
+type FontFamily = keyof typeof LATIN_FONTS | keyof typeof JAPANESE_FONTS;
 
 interface Typefaces {
   headline: FontFamily;

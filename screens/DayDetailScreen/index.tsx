@@ -1,10 +1,13 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import type { FlatList } from 'react-native';
 
 import PanelList from '../../components/PanelList';
 import { useAppState } from '../../hooks/useAppState';
 import { useDayEvents } from '../../hooks/useDayEvents';
+import { useIsFirstFrameDrawn } from '../../hooks/useIsFirstFrameDrawn';
 import { selectDay } from '../../store/selectors';
 import { usePalette } from '../../theme/themeContext';
+import type { DisplayEvent } from '../../types/calendar';
 import type { IsoDate } from '../../types/cycle';
 import type { ScreenProps } from '../../types/navigation';
 import DayHeader from './components/DayHeader';
@@ -21,6 +24,9 @@ const DayDetailScreen = ({ navigation, route }: ScreenProps<'DayDetail'>) => {
   const day = useAppState((state) => selectDay(state, date));
   const events = useDayEvents(date);
   const palette = usePalette();
+  const listRef = useRef<FlatList<DisplayEvent>>(null);
+  // The panel is filled after the header is drawn, so that the screen's transition starts at once.
+  const hasContent = useIsFirstFrameDrawn();
 
   // The date leaves the horizon when premium lapses.
   useEffect(() => {
@@ -30,7 +36,10 @@ const DayDetailScreen = ({ navigation, route }: ScreenProps<'DayDetail'>) => {
   }, [day, navigation]);
 
   const openDay = useCallback(
-    (nextDate: IsoDate) => navigation.setParams({ date: nextDate }),
+    (nextDate: IsoDate) => {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      navigation.setParams({ date: nextDate });
+    },
     [navigation],
   );
 
@@ -41,12 +50,16 @@ const DayDetailScreen = ({ navigation, route }: ScreenProps<'DayDetail'>) => {
   return (
     <PanelList
       testID="day-detail"
-      scrollResetKey={date}
+      ref={listRef}
       topBar={<DayTopBar date={date} onOpenDay={openDay} />}
       header={<DayHeader day={day} />}
       headerColor={palette.level[day.level].gradientStart}
-      panelHeader={<DayIntroduction day={day} hasEvents={events.length > 0} onOpenDay={openDay} />}
-      data={events}
+      panelHeader={
+        hasContent && (
+          <DayIntroduction day={day} hasEvents={events.length > 0} onOpenDay={openDay} />
+        )
+      }
+      data={hasContent ? events : null}
       renderItem={({ item, index }) => (
         <EventRow
           event={item}
@@ -56,7 +69,7 @@ const DayDetailScreen = ({ navigation, route }: ScreenProps<'DayDetail'>) => {
         />
       )}
       initialNumToRender={INITIAL_EVENT_COUNT}
-      ListFooterComponent={<DayTips day={day} events={events} />}
+      ListFooterComponent={hasContent ? <DayTips day={day} events={events} /> : null}
     />
   );
 };

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, useState } from 'react';
-import { type ListRenderItem } from 'react-native';
+import type { ListRenderItem } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import PanelList from '../../components/PanelList';
@@ -36,9 +36,15 @@ const ForecastScreen = ({ navigation }: ScreenProps<'Forecast'>) => {
     [navigation],
   );
 
+  // As ListFooterComponent, the footer would flash below the first cards before the rest render.
   const renderDay = useCallback<ListRenderItem<ForecastDay>>(
-    ({ item, index }) => <DayCard day={item} isToday={index === 0} onOpenDay={openDay} />,
-    [openDay],
+    ({ item, index }) => (
+      <>
+        <DayCard day={item} isToday={index === 0} onOpenDay={openDay} />
+        {index === days.length - 1 && <ForecastFooter />}
+      </>
+    ),
+    [days.length, openDay],
   );
 
   const handleRefresh = async () => {
@@ -71,7 +77,6 @@ const ForecastScreen = ({ navigation }: ScreenProps<'Forecast'>) => {
       keyExtractor={(day) => day.date}
       renderItem={renderDay}
       initialNumToRender={INITIAL_CARD_COUNT}
-      ListFooterComponent={ForecastFooter}
       refreshing={isRefreshing}
       progressViewOffset={insets.top + TOP_BAR_HEIGHT}
       onRefresh={() => void handleRefresh()}

@@ -1,4 +1,4 @@
-import { type ListRenderItem } from 'react-native';
+import type { ListRenderItem } from 'react-native';
 
 import PanelList from '../../components/PanelList';
 import SectionHeading from '../../components/SectionHeading';

@@ -35,7 +35,7 @@ const DayTips = ({ day, events }: DayTipsProps) => {
 };
 
 const styles = StyleSheet.create({
-  tips: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  tips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });
 
 export default memo(DayTips);

@@ -8,6 +8,7 @@ import { PREMIUM_HORIZON_DAYS } from '../../../constants/cycle';
 import { useAppState } from '../../../hooks/useAppState';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectIsPremium } from '../../../store/selectors';
+import { SPACING } from '../../../theme/metrics';
 import { defineThemedStyles } from '../../../theme/themeContext';
 import type { Navigation } from '../../../types/navigation';
 import { addDays } from '../../../utils/isoDate';
@@ -39,7 +40,7 @@ const ForecastFooter = () => {
 };
 
 const useStyles = defineThemedStyles((palette) => ({
-  lockedRow: { backgroundColor: palette.primaryContainer },
+  lockedRow: { marginHorizontal: SPACING.lg, backgroundColor: palette.primaryContainer },
 }));
 
 export default ForecastFooter;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -65,4 +66,4 @@ const styles = StyleSheet.create({
   message: { marginTop: -SPACING.sm, marginBottom: SPACING.sm },
 });
 
-export default LengthFields;
+export default memo(LengthFields);

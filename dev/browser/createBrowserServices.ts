@@ -1,10 +1,8 @@
-import type { ComponentType } from 'react';
 import { InteractionManager } from 'react-native';
 
-import App from '../../App';
 import { createDatabaseFile } from '../../services/databaseFile';
 import { createDeviceSystem } from '../../services/system';
-import type { DeviceSystem, Services } from '../../types/services';
+import type { DeviceSystem } from '../../types/services';
 import { addDays } from '../../utils/isoDate';
 import { getLocalDate } from '../../utils/timeZone';
 import { createFakes, type Fakes } from '../fakes';
@@ -15,11 +13,12 @@ import {
   listSampleEvents,
   type SampleContext,
 } from '../sampleCalendar';
-import DevelopmentFrame from './DevelopmentFrame';
 import { emulateFontScale } from './fontScale';
 import { SCENARIOS, type Scenario } from './scenarios';
 import { seedScenario } from './seedScenario';
 
+/** A native read never answers within the frame that requested it. */
+const CALENDAR_LATENCY_MS = 30;
 const LIST_BATCH_DEADLINE_MS = 16;
 const PERIOD_DAY_OFFSETS = [-3, -32, -62, -90, -120];
 
@@ -44,6 +43,7 @@ function createSampleFakes(
 ): Fakes {
   const fakes = createFakes();
   const { billing, calendar, healthImport } = fakes;
+  calendar.delayMs = CALENDAR_LATENCY_MS;
   calendar.calendars = listSampleCalendars(context);
   if (eventCount > 0) {
     calendar.permission.status = 'granted';
@@ -59,9 +59,10 @@ function createSampleFakes(
   return fakes;
 }
 
-/** Builds the app from the URL parameters `scenario`, `eventCount` and `fontScale`. */
-export async function loadBrowserApp(): Promise<{ default: ComponentType }> {
-  const parameters = new URLSearchParams(window.location.search);
+export type BrowserServices = Awaited<ReturnType<typeof createBrowserServices>>;
+
+/** Reads the URL parameters `scenario`, `eventCount` and `fontScale`. */
+export async function createBrowserServices(parameters: URLSearchParams) {
   const scenarioName = parameters.get('scenario');
   const scenario = SCENARIOS[scenarioName ?? ''];
   if (scenarioName !== null && scenario === undefined) {
@@ -91,11 +92,5 @@ export async function loadBrowserApp(): Promise<{ default: ComponentType }> {
   // waits for idle callbacks, which headless Chromium can withhold indefinitely.
   InteractionManager.setDeadline(LIST_BATCH_DEADLINE_MS);
 
-  const services: Services = { ...fakes, databaseFile, system };
-  const BrowserApp = () => (
-    <DevelopmentFrame fakes={fakes} emitResume={system.emitResume}>
-      <App services={services} />
-    </DevelopmentFrame>
-  );
-  return { default: BrowserApp };
+  return { ...fakes, databaseFile, system };
 }

@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+
+export function useIsFirstFrameDrawn(): boolean {
+  const [isDrawn, setIsDrawn] = useState(false);
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsDrawn(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
+  return isDrawn;
+}
