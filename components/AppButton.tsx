@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET } from '../theme/metrics';
-import { defineThemedStyles, usePalette } from '../theme/themeContext';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import { ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET } from '../theme/metrics';
+import { defineThemedStyles, usePalette } from '../theme/themeContext';
 
 const COMPACT_HEIGHT = 40;
 const FULL_HEIGHT = 52;

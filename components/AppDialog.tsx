@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
+import AppButton from './AppButton';
+import AppText from './AppText';
 import { useLocalization } from '../hooks/useLocalization';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { defineThemedStyles } from '../theme/themeContext';
-import AppButton from './AppButton';
-import AppText from './AppText';
 
 const MAX_DIALOG_WIDTH = 340;
 

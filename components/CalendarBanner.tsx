@@ -3,16 +3,16 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { StyleSheet, View } from 'react-native';
 
+import AppButton from './AppButton';
+import AppText from './AppText';
+import Card from './Card';
+import IconTile from './IconTile';
 import { useActions } from '../hooks/useAppState';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useLocalization } from '../hooks/useLocalization';
 import type { CalendarProblem } from '../store/selectors';
 import { SPACING } from '../theme/metrics';
 import type { Navigation } from '../types/navigation';
-import AppButton from './AppButton';
-import AppText from './AppText';
-import Card from './Card';
-import IconTile from './IconTile';
 
 type CalendarBannerProps = { problem: CalendarProblem };
 

@@ -1,9 +1,9 @@
 import { Children, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { defineThemedStyles } from '../theme/themeContext';
 import Card from './Card';
 import SectionHeading from './SectionHeading';
+import { defineThemedStyles } from '../theme/themeContext';
 
 type CardSectionProps = PropsWithChildren<{ title: string }>;
 

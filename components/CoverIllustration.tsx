@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import LevelIllustration from './LevelIllustration';
 import { SPACING } from '../theme/metrics';
 import type { Level } from '../types/cycle';
-import LevelIllustration from './LevelIllustration';
 
 /** The height that Welcome's text and button need below the illustration. */
 const SHEET_HEIGHT = 510;

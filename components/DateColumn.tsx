@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import AppText from './AppText';
 import { useLocalization } from '../hooks/useLocalization';
 import { TILE_SIZE } from '../theme/metrics';
 import type { IsoDate } from '../types/cycle';
 import { getDayOfMonth } from '../utils/isoDate';
-import AppText from './AppText';
 
 type DateColumnProps = { date: IsoDate; isToday?: boolean };
 

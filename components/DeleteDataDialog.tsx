@@ -1,7 +1,7 @@
-import { useLocalization } from '../hooks/useLocalization';
 import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import AppText from './AppText';
+import { useLocalization } from '../hooks/useLocalization';
 
 type DeleteDataDialogProps = {
   onConfirm: () => Promise<void>;

@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useLocalization } from '../hooks/useLocalization';
 import AppButton from './AppButton';
 import AppText from './AppText';
 import CoverIllustration from './CoverIllustration';
 import SheetScreen from './SheetScreen';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLocalization } from '../hooks/useLocalization';
 
 type ErrorPageProps = PropsWithChildren<{
   title: string;

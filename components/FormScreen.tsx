@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import AppText from './AppText';
+import TopBar from './TopBar';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { SPACING } from '../theme/metrics';
 import { defineThemedStyles } from '../theme/themeContext';
-import AppText from './AppText';
-import TopBar from './TopBar';
 
 type FormScreenProps = PropsWithChildren<{
   title: string;

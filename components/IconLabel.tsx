@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from './AppText';
 import { ICON_SIZE, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
 import { getToneColors, type Tone } from '../theme/tones';
-import AppText from './AppText';
 
 type IconLabelProps = {
   icon: LucideIcon;

@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from './AppText';
+import IconTile from './IconTile';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { SPACING } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
-import AppText from './AppText';
-import IconTile from './IconTile';
 
 export type InfoRowProps = PropsWithChildren<{
   icon: LucideIcon;

@@ -2,12 +2,12 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLargeText } from '../hooks/useIsLargeText';
-import { RADIUS, SPACING, TOP_BAR_HEIGHT } from '../theme/metrics';
-import type { Level } from '../types/cycle';
 import AppText from './AppText';
 import LevelIllustration from './LevelIllustration';
 import { MOTIF_SIZE } from './LevelMotif';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { RADIUS, SPACING, TOP_BAR_HEIGHT } from '../theme/metrics';
+import type { Level } from '../types/cycle';
 
 /** The width that the longest level name needs beside the motif. */
 const MIN_TEXT_WIDTH = 204;

@@ -2,10 +2,10 @@ import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
+import LevelMotif from './LevelMotif';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
 import type { Level } from '../types/cycle';
-import LevelMotif from './LevelMotif';
 
 const HILLS_HEIGHT = 82;
 const BACK_HILL_PATH = 'M0 46C90 30 150 56 230 34S350 4 390 20V82H0z';

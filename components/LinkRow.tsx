@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
+import InfoRow, { type InfoRowProps } from './InfoRow';
+import Touchable from './Touchable';
 import { useLocalization } from '../hooks/useLocalization';
 import { ICON_SIZE, SPACING, TOUCH_TARGET } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
 import { joinLabelParts } from '../utils/displayText';
-import InfoRow, { type InfoRowProps } from './InfoRow';
-import Touchable from './Touchable';
 
 type LinkRowProps = InfoRowProps & {
   onPress: () => void;

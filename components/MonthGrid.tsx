@@ -1,6 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import AppText from './AppText';
+import Touchable from './Touchable';
+import WeekdayRow from './WeekdayRow';
 import { listMonthWeeks } from '../domain/monthGrid';
 import { getStartDateError } from '../domain/validation';
 import { useAppState } from '../hooks/useAppState';
@@ -9,9 +12,6 @@ import { SPACING, TILE_SIZE } from '../theme/metrics';
 import { defineThemedStyles } from '../theme/themeContext';
 import type { IsoDate } from '../types/cycle';
 import { getDayOfMonth, isSameMonth } from '../utils/isoDate';
-import AppText from './AppText';
-import Touchable from './Touchable';
-import WeekdayRow from './WeekdayRow';
 
 const MAX_WEEK_COUNT = 6;
 const MARKER_SIZE = 38;

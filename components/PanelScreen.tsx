@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import TopBar from './TopBar';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { defineThemedStyles } from '../theme/themeContext';
-import TopBar from './TopBar';
 
 type PanelScreenProps = PropsWithChildren<{ title: string }>;
 

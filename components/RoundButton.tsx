@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 
+import Touchable from './Touchable';
 import { ICON_SIZE, TILE_SIZE, TOUCH_TARGET } from '../theme/metrics';
 import { defineThemedStyles, usePalette } from '../theme/themeContext';
-import Touchable from './Touchable';
 
 type RoundButtonProps = {
   icon: LucideIcon;

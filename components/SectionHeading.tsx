@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../theme/metrics';
 import AppText from './AppText';
+import { SPACING } from '../theme/metrics';
 
 type SectionHeadingProps = { title: string };
 

@@ -3,6 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from './AppText';
+import Card from './Card';
+import MonthGrid from './MonthGrid';
+import RoundButton from './RoundButton';
+import StatusMessage from './StatusMessage';
 import { MAX_START_AGE_DAYS } from '../constants/cycle';
 import { getStartDateError } from '../domain/validation';
 import { useAppState } from '../hooks/useAppState';
@@ -10,11 +15,6 @@ import { useLocalization } from '../hooks/useLocalization';
 import { SPACING } from '../theme/metrics';
 import type { IsoDate } from '../types/cycle';
 import { addDays, getMonthStart } from '../utils/isoDate';
-import AppText from './AppText';
-import Card from './Card';
-import MonthGrid from './MonthGrid';
-import RoundButton from './RoundButton';
-import StatusMessage from './StatusMessage';
 
 type StartDatePickerProps = {
   date: IsoDate | null;
@@ -27,7 +27,9 @@ const StartDatePicker = ({ date, onChange }: StartDatePickerProps) => {
   const { getText, formatDate } = useLocalization();
   // Paging applies until date changes, so an imported date brings its own month into view.
   const [page, setPage] = useState<{ monthStart: IsoDate; date: IsoDate | null } | null>(null);
-  const monthStart = page?.date === date ? page.monthStart : getMonthStart(date ?? today);
+  const firstMonthStart = getMonthStart(addDays(today, -MAX_START_AGE_DAYS));
+  const dateInView = date !== null && date >= firstMonthStart ? date : today;
+  const monthStart = page?.date === date ? page.monthStart : getMonthStart(dateInView);
   const error = date === null ? null : getStartDateError(date, today);
 
   const changeMonth = (monthOffset: number) =>
@@ -43,7 +45,7 @@ const StartDatePicker = ({ date, onChange }: StartDatePickerProps) => {
           icon={ChevronLeft}
           variant="plain"
           label={getText('datePicker.previousMonth')}
-          isDisabled={monthStart < addDays(today, -MAX_START_AGE_DAYS)}
+          isDisabled={monthStart <= firstMonthStart}
           onPress={() => changeMonth(-1)}
         />
         <RoundButton

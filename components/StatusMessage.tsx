@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import IconLabel from './IconLabel';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 type StatusMessageProps = {
   text: string;

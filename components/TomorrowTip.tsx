@@ -1,14 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import AppText from './AppText';
+import Touchable from './Touchable';
 import { useLocalization } from '../hooks/useLocalization';
 import { useTomorrowTip } from '../hooks/useTomorrowTip';
 import { ICON_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
 import type { ForecastDay, IsoDate } from '../types/cycle';
 import { joinLabelParts } from '../utils/displayText';
-import AppText from './AppText';
-import Touchable from './Touchable';
 
 type TomorrowTipProps = {
   today: ForecastDay;

@@ -3,10 +3,10 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLocalization } from '../hooks/useLocalization';
-import { SPACING, TOP_BAR_HEIGHT } from '../theme/metrics';
 import AppText from './AppText';
 import RoundButton from './RoundButton';
+import { useLocalization } from '../hooks/useLocalization';
+import { SPACING, TOP_BAR_HEIGHT } from '../theme/metrics';
 
 type TopBarProps = PropsWithChildren<{
   title: string;

@@ -2,14 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
+import AppText from './AppText';
+import Touchable from './Touchable';
 import { useActions, useAppState, useDevice } from '../hooks/useAppState';
 import { useLocalization } from '../hooks/useLocalization';
 import { ICON_SIZE, RADIUS, SPACING, TILE_SIZE } from '../theme/metrics';
 import { defineThemedStyles, usePalette } from '../theme/themeContext';
 import type { ForecastDay, Verdict } from '../types/cycle';
 import { joinLabelParts } from '../utils/displayText';
-import AppText from './AppText';
-import Touchable from './Touchable';
 
 const VERDICT_OPTIONS = [
   { verdict: 'hit', Icon: Check },

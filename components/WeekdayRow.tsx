@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import AppText from './AppText';
 import { useLocalization } from '../hooks/useLocalization';
 import type { IsoDate } from '../types/cycle';
 import { DAYS_PER_WEEK } from '../utils/isoDate';
-import AppText from './AppText';
 
 type WeekdayRowProps = {
   /** The dates of the grid below, of which the first seven are named. */

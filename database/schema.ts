@@ -1,5 +1,5 @@
-import type { Database } from '../types/services';
 import { MIGRATIONS } from './migrations';
+import type { Database } from '../types/services';
 
 /** The database was written by a later release of the app. */
 export class NewerSchemaError extends Error {}

@@ -3,8 +3,8 @@ import { registerDevMenuItems } from 'expo-dev-client';
 import App from '../App';
 import { createDeviceServices } from '../services';
 import { createBillingFake } from './billing.fake';
-import { listBillingSwitches } from './switches';
 import { addResumeTrigger } from './resumeTrigger';
+import { listBillingSwitches } from './switches';
 
 const deviceServices = createDeviceServices();
 const billing = createBillingFake();

@@ -1,6 +1,6 @@
+import { waitForDelay } from './delay';
 import { FREE_ENTITLEMENT } from '../constants/defaults';
 import type { Billing, Entitlement, PlanId, Plans } from '../types/billing';
-import { waitForDelay } from './delay';
 
 type Subscription = PlanId | 'trial' | 'free';
 

@@ -1,10 +1,10 @@
+import { waitForDelay } from './delay';
+import { createPermissionFake, type PermissionFake } from './permission.fake';
 import { isOverlapping } from '../domain/overlap';
 import type { CalendarEventRef, DeviceCalendar } from '../types/calendar';
 import type { CalendarReader } from '../types/services';
 import { getUtcDate } from '../utils/isoDate';
 import { getDayStart } from '../utils/timeZone';
-import { waitForDelay } from './delay';
-import { createPermissionFake, type PermissionFake } from './permission.fake';
 
 export interface CalendarFake extends CalendarReader, PermissionFake {
   calendars: DeviceCalendar[];

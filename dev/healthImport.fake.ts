@@ -1,6 +1,6 @@
+import { waitForDelay } from './delay';
 import type { IsoDate } from '../types/cycle';
 import type { HealthAccess, HealthImport } from '../types/services';
-import { waitForDelay } from './delay';
 
 export interface HealthImportFake extends HealthImport {
   /** `unavailable` stands for a device without the provider. */

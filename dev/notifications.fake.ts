@@ -1,6 +1,6 @@
+import { createPermissionFake, type PermissionFake } from './permission.fake';
 import type { IsoDate } from '../types/cycle';
 import type { NotificationScheduler, ReminderNotification } from '../types/services';
-import { createPermissionFake, type PermissionFake } from './permission.fake';
 
 export interface NotificationsFake
   extends NotificationScheduler, Pick<PermissionFake, 'permission'> {

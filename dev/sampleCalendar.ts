@@ -1,10 +1,10 @@
+import samples from './sampleCalendar.json';
 import { LOOK_BACK_DAYS, PREMIUM_HORIZON_DAYS } from '../constants/cycle';
 import type { CalendarEventRef, DeviceCalendar } from '../types/calendar';
 import type { IsoDate } from '../types/cycle';
 import type { Language } from '../types/settings';
 import { addDays, DAY_MS, getUtcMidnight, getWeekday, listDates } from '../utils/isoDate';
 import { getDayStart } from '../utils/timeZone';
-import samples from './sampleCalendar.json';
 
 const HOUR_MS = DAY_MS / 24;
 

@@ -1,5 +1,3 @@
-import { DEFAULT_CYCLE_LENGTH, DEFAULT_PERIOD_LENGTH } from '../constants/cycle';
-import type { CycleInput, IsoDate } from '../types/cycle';
 import type { CycleEstimate } from './periodImport';
 import {
   clampPeriodLength,
@@ -7,6 +5,8 @@ import {
   isValidCycleLength,
   isValidPeriodLength,
 } from './validation';
+import { DEFAULT_CYCLE_LENGTH, DEFAULT_PERIOD_LENGTH } from '../constants/cycle';
+import type { CycleInput, IsoDate } from '../types/cycle';
 
 /** The fields of Setup while they are being edited. */
 export interface CycleForm extends Omit<CycleInput, 'lastPeriodStart'> {

@@ -1,6 +1,6 @@
+import { CATEGORY_KEYWORDS, NON_ATTENDANCE_KEYWORDS, type Keywords } from './eventKeywords';
 import type { EventCategory } from '../types/tip';
 import { normalizeText } from '../utils/text';
-import { CATEGORY_KEYWORDS, NON_ATTENDANCE_KEYWORDS, type Keywords } from './eventKeywords';
 
 /** English keywords match whole words. Japanese has no word boundaries, so those match anywhere. */
 function compileKeywords({ english, japanese }: Keywords): RegExp {

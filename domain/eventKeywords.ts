@@ -78,7 +78,7 @@ export const CATEGORY_KEYWORDS: CategoryKeywords[] = [
     category: 'exercise',
     included: {
       english: [
-        'gym', 'work ?out', 'yoga', 'pilates', 'barre', 'zumba', 'crossfit', 'hiit', 'jog(?:ging)?',
+        'gym', 'workout', 'work out$', 'yoga', 'pilates', 'barre', 'zumba', 'crossfit', 'hiit', 'jog(?:ging)?',
         'swim(?:ming)?', 'climbing', 'bouldering', 'hike', 'hiking', 'cycling', 'bike ride',
         'tennis', 'badminton', 'marathon', 'parkrun', 'run(?:ning)? club', 'for a run',
         '(?:morning|evening|long|trail|tempo|\\d+ ?(?:k|km|miles?)) run', '^run \\d+ ?(?:k|km|miles?)',

@@ -1,7 +1,7 @@
-import type { DisplayEvent } from '../types/calendar';
-import type { ForecastDay, IsoDate } from '../types/cycle';
 import { isWarningLevel } from './forecast';
 import { groupEventsByDate } from './overlap';
+import type { DisplayEvent } from '../types/calendar';
+import type { ForecastDay, IsoDate } from '../types/cycle';
 
 export const CARD_EVENT_COUNT = 3;
 

@@ -1,7 +1,7 @@
+import { buildForecast } from './forecast';
 import { LOOK_BACK_DAYS } from '../constants/cycle';
 import type { CycleProfile, ForecastDay, ForecastFeedback, IsoDate } from '../types/cycle';
 import { addDays, getDayDifference } from '../utils/isoDate';
-import { buildForecast } from './forecast';
 
 export interface Accuracy {
   hitCount: number;

@@ -1,5 +1,5 @@
-import type { ForecastDay, IsoDate } from '../types/cycle';
 import { isWarningLevel } from './forecast';
+import type { ForecastDay, IsoDate } from '../types/cycle';
 
 export interface Outlook {
   change: 'sensitiveAhead' | 'restAhead' | 'easing';

@@ -1,9 +1,9 @@
+import { getCycleStart } from './forecast';
+import { clampPeriodLength, isValidCycleLength } from './validation';
 import { AVERAGED_GAP_COUNT, SAME_PERIOD_DAYS } from '../constants/cycle';
 import type { CycleProfile, IsoDate } from '../types/cycle';
 import { addDays, getDayDifference } from '../utils/isoDate';
 import { getRoundedMean } from '../utils/math';
-import { getCycleStart } from './forecast';
-import { clampPeriodLength, isValidCycleLength } from './validation';
 
 const PROMPT_DAYS_AFTER_START = 7;
 const OVERDUE_DAYS = 7;

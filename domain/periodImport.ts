@@ -1,8 +1,8 @@
+import { isValidCycleLength } from './validation';
 import { AVERAGED_GAP_COUNT, SAME_PERIOD_DAYS } from '../constants/cycle';
 import type { IsoDate } from '../types/cycle';
 import { getDayDifference } from '../utils/isoDate';
 import { getRoundedMean } from '../utils/math';
-import { isValidCycleLength } from './validation';
 
 export interface CycleEstimate {
   lastPeriodStart: IsoDate;

@@ -1,10 +1,10 @@
+import { buildForecastDay } from './forecast';
+import type { MarkMatch } from './importantMarks';
 import type { CalendarEventRef } from '../types/calendar';
 import type { CycleProfile, IsoDate, Level } from '../types/cycle';
 import type { ClockTime } from '../types/settings';
 import { addDays } from '../utils/isoDate';
 import { getInstant, getLocalDate } from '../utils/timeZone';
-import { buildForecastDay } from './forecast';
-import type { MarkMatch } from './importantMarks';
 
 /** iOS keeps at most 64 pending notifications. */
 const MAX_REMINDER_COUNT = 60;

@@ -1,9 +1,9 @@
+import { getEventSegment } from './overlap';
 import type { CalendarEventRef, TimeRange } from '../types/calendar';
 import type { IsoDate } from '../types/cycle';
 import type { ScheduleCondition } from '../types/tip';
 import { MINUTE_MS } from '../utils/isoDate';
 import { getDayRange, getInstant } from '../utils/timeZone';
-import { getEventSegment } from './overlap';
 
 const EARLY_START_TIME = '09:00';
 const LATE_END_TIME = '20:00';

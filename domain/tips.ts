@@ -1,12 +1,12 @@
-import type { DisplayEvent } from '../types/calendar';
-import type { ForecastDay } from '../types/cycle';
-import type { EventCategory, Tip, TipTiming } from '../types/tip';
-import { getDayStart } from '../utils/timeZone';
 import { classifyEventTitle } from './eventCategory';
 import { sortByPriority } from './eventPriority';
 import { isWarningLevel } from './forecast';
 import { analyzeSchedule } from './schedule';
 import { TIP_LIBRARY } from './tipLibrary';
+import type { DisplayEvent } from '../types/calendar';
+import type { ForecastDay } from '../types/cycle';
+import type { EventCategory, Tip, TipTiming } from '../types/tip';
+import { getDayStart } from '../utils/timeZone';
 
 const MAX_TIP_COUNT = 3;
 const MAX_PLAN_TIP_COUNT = 2;

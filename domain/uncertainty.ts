@@ -1,6 +1,6 @@
+import { getCycleStart } from './forecast';
 import type { CycleProfile, IsoDate } from '../types/cycle';
 import { addDays, getDayDifference } from '../utils/isoDate';
-import { getCycleStart } from './forecast';
 
 export type Uncertainty = 'mayShift' | 'roughEstimate';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { Plans } from '../types/billing';
 import { useActions } from './useAppState';
+import type { Plans } from '../types/billing';
 
 export type PlansResult = Plans | 'loading' | 'unavailable';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { MINUTE_MS } from '../utils/isoDate';
 import { useActions, useAppState, useDevice } from './useAppState';
+import { MINUTE_MS } from '../utils/isoDate';
 
 /** Synchronizes at launch, after Setup, on resume, and when the date or the time zone changes. */
 export function useSynchronization(): void {

@@ -1,12 +1,12 @@
+import { useAppState } from './useAppState';
+import { useDayEvents } from './useDayEvents';
+import { useLocalization } from './useLocalization';
 import { buildForecastDay } from '../domain/forecast';
 import { selectTips, shouldPrepareForTomorrow } from '../domain/tips';
 import { selectProfile } from '../store/selectors';
 import type { ForecastDay } from '../types/cycle';
 import { formatTip } from '../utils/displayText';
 import { addDays } from '../utils/isoDate';
-import { useAppState } from './useAppState';
-import { useDayEvents } from './useDayEvents';
-import { useLocalization } from './useLocalization';
 
 /** Returns tomorrow's first "Day before" tip, or null when tomorrow needs no preparation. */
 export function useTomorrowTip(today: ForecastDay): { tomorrow: ForecastDay; text: string } | null {

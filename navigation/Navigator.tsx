@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
+import DeferredLocalization from './DeferredLocalization';
+import { useExternalNavigation } from './useExternalNavigation';
 import { useAppState } from '../hooks/useAppState';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useSynchronization } from '../hooks/useSynchronization';
@@ -18,8 +20,6 @@ import SetupScreen from '../screens/SetupScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { buildNavigatorTheme } from '../theme/libraryThemes';
 import type { RouteParameters } from '../types/navigation';
-import DeferredLocalization from './DeferredLocalization';
-import { useExternalNavigation } from './useExternalNavigation';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 

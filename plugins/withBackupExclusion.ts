@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {
   AndroidConfig,
   CodeGenerator,
@@ -9,6 +8,7 @@ import {
   XML,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+import path from 'node:path';
 
 const RULES_RESOURCE = 'xml/data_extraction_rules';
 

@@ -6,14 +6,17 @@ import {
   type ExpoCalendar,
 } from 'expo-calendar';
 
+import { convertEvent } from './calendarEvent';
+import { createCalendarPermission } from './calendarPermission';
 import { isOverlapping } from '../domain/overlap';
 import type { CalendarEventRef, DeviceCalendar, TimeRange } from '../types/calendar';
 import type { CalendarReader } from '../types/services';
 import { DAY_MS } from '../utils/isoDate';
-import { convertEvent } from './calendarEvent';
-import { createCalendarPermission } from './calendarPermission';
 
 const GOOGLE_GENERATED_CALENDAR_PATTERN = /#(contacts|holiday)@group\.v\.calendar\.google\.com$/;
+
+/** iOS gives its holiday calendars no type of their own. They are read-only subscriptions. */
+const HOLIDAY_TITLE_PATTERN = /holidays|祝日/i;
 
 /** Covers all-day events, which Android stores at UTC midnight. */
 const RANGE_PADDING_MS = 2 * DAY_MS;
@@ -28,7 +31,8 @@ function convertCalendar(calendar: ExpoCalendar): DeviceCalendar {
     color: calendar.color ?? null,
     isBirthdayOrHoliday:
       calendar.type === CalendarType.BIRTHDAYS ||
-      GOOGLE_GENERATED_CALENDAR_PATTERN.test(calendar.ownerAccount ?? ''),
+      GOOGLE_GENERATED_CALENDAR_PATTERN.test(calendar.ownerAccount ?? '') ||
+      (!calendar.allowsModifications && HOLIDAY_TITLE_PATTERN.test(title ?? '')),
   };
 }
 

@@ -47,7 +47,7 @@ export function convertEvent(event: ExpoCalendarEvent, timeZone: string): Calend
     eventId,
     calendarId,
     // The declared type omits null, which both platforms return for an untitled event.
-    title: (event.title as string | null) ?? '',
+    title: event.title ?? '',
     ...(allDay ? moveToLocalMidnights(range, timeZone) : range),
     allDay,
     isRecurring: isDetached || Boolean(event.recurrenceRule),

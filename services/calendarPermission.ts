@@ -1,8 +1,8 @@
 import { getCalendarPermissions, requestCalendarPermissions } from 'expo-calendar';
 import { PermissionsAndroid, Platform } from 'react-native';
 
-import type { CalendarReader, PermissionStatus } from '../types/services';
 import { convertPermissionResponse } from './permissionResponse';
+import type { CalendarReader, PermissionStatus } from '../types/services';
 
 type CalendarPermission = Pick<CalendarReader, 'getPermission' | 'requestPermission'>;
 

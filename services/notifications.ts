@@ -1,13 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { convertPermissionResponse } from './permissionResponse';
 import type { IsoDate } from '../types/cycle';
 import type {
   NotificationScheduler,
   PermissionStatus,
   ReminderNotification,
 } from '../types/services';
-import { convertPermissionResponse } from './permissionResponse';
 
 const CHANNEL_ID = 'reminders';
 const NOTIFICATION_TITLE = 'Hiyori';

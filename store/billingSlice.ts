@@ -1,8 +1,8 @@
+import { selectIsBillingPending } from './selectors';
+import type { BillingActions, SliceContext } from './types';
 import { saveEntitlement } from '../database/entitlementRepository';
 import type { Entitlement } from '../types/billing';
 import { createRequestSequence, rejectAfterTimeout } from '../utils/concurrency';
-import { selectIsBillingPending } from './selectors';
-import type { BillingActions, SliceContext } from './types';
 
 const BILLING_TIMEOUT_MS = 15_000;
 

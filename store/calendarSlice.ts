@@ -1,7 +1,7 @@
-import { createRequestSequence } from '../utils/concurrency';
 import { removeMarks } from './markWrites';
 import { readCalendar } from './readCalendar';
 import type { CalendarActions, SliceContext } from './types';
+import { createRequestSequence } from '../utils/concurrency';
 
 export function createCalendarSlice(context: SliceContext): CalendarActions {
   const { services, getState, setState, writeData } = context;

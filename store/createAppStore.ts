@@ -1,7 +1,5 @@
 import { createStore } from 'zustand';
 
-import type { Services } from '../types/services';
-import { createSerialQueue } from '../utils/concurrency';
 import { createBillingSlice } from './billingSlice';
 import { createCalendarSlice } from './calendarSlice';
 import { createCycleSlice } from './cycleSlice';
@@ -13,6 +11,8 @@ import { createReminderSlice } from './reminderSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createSynchronizationSlice } from './synchronizationSlice';
 import type { AppState, AppStore, SliceContext } from './types';
+import type { Services } from '../types/services';
+import { createSerialQueue } from '../utils/concurrency';
 
 export function createAppStore(services: Services): AppStore {
   return createStore<AppState>((setState, getState) => {

@@ -1,3 +1,6 @@
+import { storeElapsedDays } from './elapsedDays';
+import { selectProfile } from './selectors';
+import type { CycleActions, SliceContext } from './types';
 import { saveCycleProfile } from '../database/cycleProfileRepository';
 import { saveSettings } from '../database/settingsRepository';
 import { applyCycleInput } from '../domain/cycleProfile';
@@ -5,9 +8,6 @@ import { confirmPeriodStart, postponePeriodStart } from '../domain/periodCheckIn
 import { estimateCycle } from '../domain/periodImport';
 import type { CycleProfile } from '../types/cycle';
 import type { Database } from '../types/services';
-import { storeElapsedDays } from './elapsedDays';
-import { selectProfile } from './selectors';
-import type { CycleActions, SliceContext } from './types';
 
 export function createCycleSlice(context: SliceContext): CycleActions {
   const { services, getState, setState, enqueueTask, writeData } = context;

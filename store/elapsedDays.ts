@@ -1,7 +1,7 @@
-import { insertForecastDays } from '../database/forecastDayRepository';
-import type { Database } from '../types/services';
 import { selectElapsedDays } from './selectors';
 import type { SliceContext } from './types';
+import { insertForecastDays } from '../database/forecastDayRepository';
+import type { Database } from '../types/services';
 
 /** Stores the days that elapsed under the current profile, so that a new one cannot change them. */
 export async function storeElapsedDays(

@@ -1,6 +1,6 @@
+import type { FeedbackActions, SliceContext } from './types';
 import { saveFeedback } from '../database/feedbackRepository';
 import type { ForecastFeedback } from '../types/cycle';
-import type { FeedbackActions, SliceContext } from './types';
 
 export function createFeedbackSlice(context: SliceContext): FeedbackActions {
   const { getState, setState, writeData } = context;

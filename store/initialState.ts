@@ -1,7 +1,7 @@
+import type { CalendarState, DeviceState, StoredState } from './types';
 import { DEFAULT_SETTINGS, FREE_ENTITLEMENT } from '../constants/defaults';
 import type { DeviceSystem } from '../types/services';
 import { getLocalDate } from '../utils/timeZone';
-import type { CalendarState, DeviceState, StoredState } from './types';
 
 /** The user's data on a fresh install and after Delete all data. */
 export const EMPTY_USER_STATE: StoredState & CalendarState = {

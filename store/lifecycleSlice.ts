@@ -1,3 +1,5 @@
+import { EMPTY_USER_STATE } from './initialState';
+import type { LifecycleActions, SliceContext, StoredState } from './types';
 import { LOOK_BACK_DAYS } from '../constants/cycle';
 import { loadCycleProfile } from '../database/cycleProfileRepository';
 import { loadEntitlement } from '../database/entitlementRepository';
@@ -9,8 +11,6 @@ import { loadSettings } from '../database/settingsRepository';
 import type { IsoDate } from '../types/cycle';
 import type { Database } from '../types/services';
 import { addDays } from '../utils/isoDate';
-import { EMPTY_USER_STATE } from './initialState';
-import type { LifecycleActions, SliceContext, StoredState } from './types';
 
 async function loadStoredState(database: Database, today: IsoDate): Promise<StoredState> {
   // Westward travel can move today, and with it the first day of Look back, a day earlier.

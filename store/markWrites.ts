@@ -1,7 +1,7 @@
+import type { SliceContext } from './types';
 import { deleteMarks, insertMark } from '../database/importantMarkRepository';
 import type { ImportantMark } from '../types/calendar';
 import type { Database } from '../types/services';
-import type { SliceContext } from './types';
 
 export async function addMark(
   { getState, setState }: SliceContext,

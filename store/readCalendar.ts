@@ -1,3 +1,4 @@
+import type { AppState, CalendarState } from './types';
 import { LOOK_BACK_DAYS, PREMIUM_HORIZON_DAYS } from '../constants/cycle';
 import { getSelectedCalendarIds } from '../domain/calendarSelection';
 import { removeDuplicateEvents } from '../domain/duplicateEvents';
@@ -6,7 +7,6 @@ import type { ImportantMark } from '../types/calendar';
 import type { CalendarReader } from '../types/services';
 import { addDays } from '../utils/isoDate';
 import { getDateRange } from '../utils/timeZone';
-import type { AppState, CalendarState } from './types';
 
 /** How far ahead a marked event is searched for before it counts as deleted. */
 const DELETION_SEARCH_DAYS = 731;

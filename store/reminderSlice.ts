@@ -1,12 +1,12 @@
 import { shallow } from 'zustand/shallow';
 
+import { addMark, removeMarks } from './markWrites';
+import { selectLocalization, selectMarkMatches, selectProfile } from './selectors';
+import type { AppState, ReminderActions, SliceContext } from './types';
 import { createMark } from '../domain/importantMarks';
 import { planReminders } from '../domain/reminders';
 import type { CalendarEventRef } from '../types/calendar';
 import type { ReminderNotification } from '../types/services';
-import { addMark, removeMarks } from './markWrites';
-import { selectLocalization, selectMarkMatches, selectProfile } from './selectors';
-import type { AppState, ReminderActions, SliceContext } from './types';
 
 function buildNotifications(state: AppState): ReminderNotification[] {
   const { getText, formatTitle } = selectLocalization(state);

@@ -1,5 +1,6 @@
 import { createSelectorCreator, lruMemoize, weakMapMemoize } from 'reselect';
 
+import type { AppState } from './types';
 import { FREE_HORIZON_DAYS, PREMIUM_HORIZON_DAYS } from '../constants/cycle';
 import { getSelectedCalendarIds } from '../domain/calendarSelection';
 import { summarizePlans } from '../domain/eventPriority';
@@ -11,7 +12,6 @@ import type { DisplayEvent } from '../types/calendar';
 import type { CycleProfile, ForecastDay, IsoDate } from '../types/cycle';
 import type { PermissionStatus } from '../types/services';
 import { chooseLocale, createLocalization } from '../utils/localization';
-import type { AppState } from './types';
 
 /** Each selector keeps its latest result only. */
 const createSelector = createSelectorCreator(lruMemoize).withTypes<AppState>();

@@ -1,8 +1,8 @@
+import { selectSelectedCalendarIds } from './selectors';
+import type { SettingsActions, SliceContext } from './types';
 import { saveSettings } from '../database/settingsRepository';
 import { toggleCalendarId } from '../domain/calendarSelection';
 import type { Settings } from '../types/settings';
-import { selectSelectedCalendarIds } from './selectors';
-import type { SettingsActions, SliceContext } from './types';
 
 export function createSettingsSlice(context: SliceContext): SettingsActions {
   const { getState, setState, writeData } = context;

@@ -1,7 +1,7 @@
-import { createRequestSequence } from '../utils/concurrency';
 import { storeElapsedDays } from './elapsedDays';
 import { readDeviceState } from './initialState';
 import type { SliceContext, SynchronizationActions } from './types';
+import { createRequestSequence } from '../utils/concurrency';
 
 export function createSynchronizationSlice(context: SliceContext): SynchronizationActions {
   const { services, getState, setState, writeData } = context;

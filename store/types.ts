@@ -45,7 +45,7 @@ export type Notice =
   | { kind: 'message'; textKey: TextKey }
   | { kind: 'checkIn'; previousProfile: CycleProfile; profile: CycleProfile };
 
-export interface SessionState {
+interface SessionState {
   databaseStatus: 'loading' | 'ready' | 'unreadable' | 'newerSchema';
   billingStatus: 'idle' | 'purchasing' | 'restoring' | 'nothingToRestore' | 'failed';
   notificationPermission: PermissionStatus;

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import type { Language } from '../types/settings';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
 import { TYPE_SCALES } from './typography';
+import type { Language } from '../types/settings';
 
 export function getPalette(isDark: boolean): Palette {
   return isDark ? DARK_PALETTE : LIGHT_PALETTE;

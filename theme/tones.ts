@@ -1,5 +1,5 @@
-import type { Level } from '../types/cycle';
 import type { Palette } from './palettes';
+import type { Level } from '../types/cycle';
 
 export type Tone = Level | 'primary' | 'accent' | 'warning' | 'error' | 'neutral';
 

@@ -1,9 +1,9 @@
+import { DAYS_PER_WEEK, getDayDifference } from './isoDate';
+import type { Localization } from './localization';
 import { getEventSegment } from '../domain/overlap';
 import type { SelectedTip } from '../domain/tips';
 import type { CalendarEventRef, TimeRange } from '../types/calendar';
 import type { ForecastDay, IsoDate } from '../types/cycle';
-import { DAYS_PER_WEEK, getDayDifference } from './isoDate';
-import type { Localization } from './localization';
 
 /** Describes the part of event that falls within dayRange. `short` leaves out the end time. */
 export function formatEventTime(

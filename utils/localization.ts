@@ -1,9 +1,9 @@
 import { weakMapMemoize } from 'reselect';
 
-import type { IsoDate } from '../types/cycle';
-import type { ClockTime, Language, Settings } from '../types/settings';
 import { getUtcMidnight } from './isoDate';
 import { translateText, type TextKey, type TextParameters } from './translation';
+import type { IsoDate } from '../types/cycle';
+import type { ClockTime, Language, Settings } from '../types/settings';
 
 const DATE_FORMATS = {
   full: { weekday: 'long', month: 'long', day: 'numeric' },

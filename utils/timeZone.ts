@@ -3,15 +3,17 @@
 import { DateTime } from 'luxon';
 import { weakMapMemoize } from 'reselect';
 
+import { addDays } from './isoDate';
 import type { TimeRange } from '../types/calendar';
 import type { IsoDate } from '../types/cycle';
 import type { ClockTime } from '../types/settings';
-import { addDays } from './isoDate';
 
 /** Memoized because Luxon resolves offsets through Intl, which is slow on Hermes. */
-export const getInstant = weakMapMemoize((date: IsoDate, time: ClockTime, timeZone: string) =>
-  DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis(),
-);
+export const getInstant = weakMapMemoize((date: IsoDate, time: ClockTime, timeZone: string) => {
+  // A time occurs twice when daylight saving ends, and the first occurrence counts.
+  const occurrences = DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).getPossibleOffsets();
+  return Math.min(...occurrences.map((occurrence) => occurrence.toMillis()));
+});
 
 export function getDayStart(date: IsoDate, timeZone: string): number {
   return getInstant(date, '00:00', timeZone);

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import App from '../../App';
 import { createBrowserServices, type BrowserServices } from './createBrowserServices';
 import DevelopmentFrame from './DevelopmentFrame';
+import App from '../../App';
 
 const BrowserApp = () => {
   const [services, setServices] = useState<BrowserServices | null>(null);

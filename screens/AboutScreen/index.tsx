@@ -10,12 +10,12 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Type from 'lucide-react-native/icons/type';
 
+import Topic from './components/Topic';
 import CardSection from '../../components/CardSection';
 import Footnote from '../../components/Footnote';
 import PanelScreen from '../../components/PanelScreen';
 import { useDevice } from '../../hooks/useAppState';
 import { useLocalization } from '../../hooks/useLocalization';
-import Topic from './components/Topic';
 
 const AboutScreen = () => {
   const { appVersion } = useDevice();

@@ -1,6 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { StyleSheet, View } from 'react-native';
 
+import CalendarOption from './components/CalendarOption';
 import CalendarBanner from '../../components/CalendarBanner';
 import CardSection from '../../components/CardSection';
 import Footnote from '../../components/Footnote';
@@ -9,7 +10,6 @@ import PanelScreen from '../../components/PanelScreen';
 import { useAppState } from '../../hooks/useAppState';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
-import CalendarOption from './components/CalendarOption';
 
 const CalendarsScreen = () => {
   const calendars = useAppState((state) => state.calendars);

@@ -1,6 +1,11 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { FlatList } from 'react-native';
 
+import DayHeader from './components/DayHeader';
+import DayIntroduction from './components/DayIntroduction';
+import DayTips from './components/DayTips';
+import DayTopBar from './components/DayTopBar';
+import EventRow from './components/EventRow';
 import PanelList from '../../components/PanelList';
 import { useAppState } from '../../hooks/useAppState';
 import { useDayEvents } from '../../hooks/useDayEvents';
@@ -10,11 +15,6 @@ import { usePalette } from '../../theme/themeContext';
 import type { DisplayEvent } from '../../types/calendar';
 import type { IsoDate } from '../../types/cycle';
 import type { ScreenProps } from '../../types/navigation';
-import DayHeader from './components/DayHeader';
-import DayIntroduction from './components/DayIntroduction';
-import DayTips from './components/DayTips';
-import DayTopBar from './components/DayTopBar';
-import EventRow from './components/EventRow';
 
 /** The rows that fit below the header. */
 const INITIAL_EVENT_COUNT = 7;

@@ -4,6 +4,10 @@ import { useCallback, useState } from 'react';
 import type { ListRenderItem } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import DayCard from './components/DayCard';
+import ForecastFooter from './components/ForecastFooter';
+import ForecastSummary from './components/ForecastSummary';
+import TodayHeader from './components/TodayHeader';
 import PanelList from '../../components/PanelList';
 import RoundButton from '../../components/RoundButton';
 import TopBar from '../../components/TopBar';
@@ -14,10 +18,6 @@ import { TOP_BAR_HEIGHT } from '../../theme/metrics';
 import { usePalette } from '../../theme/themeContext';
 import type { ForecastDay, IsoDate } from '../../types/cycle';
 import type { ScreenProps } from '../../types/navigation';
-import DayCard from './components/DayCard';
-import ForecastFooter from './components/ForecastFooter';
-import ForecastSummary from './components/ForecastSummary';
-import TodayHeader from './components/TodayHeader';
 
 /** The cards that fit below the header on a tall phone. */
 const INITIAL_CARD_COUNT = 3;

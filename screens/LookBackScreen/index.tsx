@@ -1,5 +1,8 @@
 import type { ListRenderItem } from 'react-native';
 
+import AccuracyHeader from './components/AccuracyHeader';
+import EmptyState from './components/EmptyState';
+import PastDayRow from './components/PastDayRow';
 import PanelList from '../../components/PanelList';
 import SectionHeading from '../../components/SectionHeading';
 import TopBar from '../../components/TopBar';
@@ -9,9 +12,6 @@ import { selectElapsedDays } from '../../store/selectors';
 import { usePalette } from '../../theme/themeContext';
 import type { ForecastDay } from '../../types/cycle';
 import type { ScreenProps } from '../../types/navigation';
-import AccuracyHeader from './components/AccuracyHeader';
-import EmptyState from './components/EmptyState';
-import PastDayRow from './components/PastDayRow';
 
 /** The rows that fit below the header. */
 const INITIAL_ROW_COUNT = 8;

@@ -3,6 +3,10 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Benefits from './components/Benefits';
+import CurrentPlan from './components/CurrentPlan';
+import PlanPicker from './components/PlanPicker';
+import PurchaseActions from './components/PurchaseActions';
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import LevelHeader from '../../components/LevelHeader';
@@ -15,10 +19,6 @@ import { selectIsPremium } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 import type { PlanId } from '../../types/billing';
 import type { ScreenProps } from '../../types/navigation';
-import Benefits from './components/Benefits';
-import CurrentPlan from './components/CurrentPlan';
-import PlanPicker from './components/PlanPicker';
-import PurchaseActions from './components/PurchaseActions';
 
 const PaywallScreen = ({ navigation }: ScreenProps<'Paywall'>) => {
   const isPremium = useAppState(selectIsPremium);

@@ -1,9 +1,9 @@
-import PanelScreen from '../../components/PanelScreen';
-import { useLocalization } from '../../hooks/useLocalization';
 import AppSection from './components/AppSection';
 import DeleteDataCard from './components/DeleteDataCard';
 import ForecastSection from './components/ForecastSection';
 import PrivacySection from './components/PrivacySection';
+import PanelScreen from '../../components/PanelScreen';
+import { useLocalization } from '../../hooks/useLocalization';
 
 const SettingsScreen = () => {
   const { getText } = useLocalization();

@@ -1,6 +1,7 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useCallback, useState } from 'react';
 
+import LengthFields from './components/LengthFields';
 import AppButton from '../../components/AppButton';
 import FormScreen from '../../components/FormScreen';
 import StartDatePicker from '../../components/StartDatePicker';
@@ -15,7 +16,6 @@ import { useActions, useAppState, useDevice } from '../../hooks/useAppState';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { CycleInput, IsoDate } from '../../types/cycle';
 import type { ScreenProps } from '../../types/navigation';
-import LengthFields from './components/LengthFields';
 
 type Outcome = 'imported' | 'importedDateOnly' | 'noRecords' | 'saveFailed';
 

@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import EstimateNotes from './EstimateNotes';
 import CalendarBanner from '../../../components/CalendarBanner';
 import Card from '../../../components/Card';
 import CardSection from '../../../components/CardSection';
@@ -14,7 +15,6 @@ import { useLocalization } from '../../../hooks/useLocalization';
 import { selectCalendarProblem } from '../../../store/selectors';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { ForecastDay, IsoDate } from '../../../types/cycle';
-import EstimateNotes from './EstimateNotes';
 
 type DayIntroductionProps = {
   day: ForecastDay;

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import TipRow from './TipRow';
 import CardSection from '../../../components/CardSection';
 import Footnote from '../../../components/Footnote';
 import { selectTips } from '../../../domain/tips';
@@ -10,7 +11,6 @@ import { SPACING } from '../../../theme/metrics';
 import type { DisplayEvent } from '../../../types/calendar';
 import type { ForecastDay } from '../../../types/cycle';
 import type { TipTiming } from '../../../types/tip';
-import TipRow from './TipRow';
 
 type DayTipsProps = { day: ForecastDay; events: DisplayEvent[] };
 

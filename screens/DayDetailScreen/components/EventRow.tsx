@@ -3,6 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import ImportantToggle from './ImportantToggle';
+import ReminderStatus from './ReminderStatus';
 import InfoRow from '../../../components/InfoRow';
 import { isWarningLevel } from '../../../domain/forecast';
 import { useAppState } from '../../../hooks/useAppState';
@@ -14,8 +16,6 @@ import type { DisplayEvent } from '../../../types/calendar';
 import type { ForecastDay } from '../../../types/cycle';
 import { formatEventTime, joinLabelParts } from '../../../utils/displayText';
 import { getDayRange } from '../../../utils/timeZone';
-import ImportantToggle from './ImportantToggle';
-import ReminderStatus from './ReminderStatus';
 
 type EventRowProps = {
   event: DisplayEvent;

@@ -1,7 +1,7 @@
 import AppText from '../../../components/AppText';
 import InfoRow from '../../../components/InfoRow';
-import { useLocalization } from '../../../hooks/useLocalization';
 import type { SelectedTip } from '../../../domain/tips';
+import { useLocalization } from '../../../hooks/useLocalization';
 import { usePalette } from '../../../theme/themeContext';
 import { TIP_ICONS } from '../../../theme/tipIcons';
 import { formatTip } from '../../../utils/displayText';

@@ -1,6 +1,8 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import DayCardHeader from './DayCardHeader';
+import EventChip from './EventChip';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import SectionHeading from '../../../components/SectionHeading';
@@ -15,8 +17,6 @@ import { SPACING, TILE_SIZE } from '../../../theme/metrics';
 import type { ForecastDay, IsoDate } from '../../../types/cycle';
 import { formatDayLabel, joinLabelParts } from '../../../utils/displayText';
 import { getDayOfMonth } from '../../../utils/isoDate';
-import DayCardHeader from './DayCardHeader';
-import EventChip from './EventChip';
 
 type DayCardProps = {
   day: ForecastDay;

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import CheckInCaption from './CheckInCaption';
+import CheckInPrompt from './CheckInPrompt';
+import OverviewGrid from './OverviewGrid';
+import PlansSummaryCard from './PlansSummaryCard';
 import CalendarBanner from '../../../components/CalendarBanner';
 import Card from '../../../components/Card';
 import { useAppState } from '../../../hooks/useAppState';
 import { selectCalendarProblem } from '../../../store/selectors';
 import { SPACING } from '../../../theme/metrics';
 import type { IsoDate } from '../../../types/cycle';
-import CheckInCaption from './CheckInCaption';
-import CheckInPrompt from './CheckInPrompt';
-import OverviewGrid from './OverviewGrid';
-import PlansSummaryCard from './PlansSummaryCard';
 
 type ForecastSummaryProps = { onOpenDay: (date: IsoDate) => void };
 

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import OverviewCell from './OverviewCell';
 import WeekdayRow from '../../../components/WeekdayRow';
 import { useAppState } from '../../../hooks/useAppState';
 import { selectOverviewDays } from '../../../store/selectors';
@@ -8,7 +9,6 @@ import { SPACING } from '../../../theme/metrics';
 import type { IsoDate } from '../../../types/cycle';
 import { splitIntoRows } from '../../../utils/collections';
 import { DAYS_PER_WEEK } from '../../../utils/isoDate';
-import OverviewCell from './OverviewCell';
 
 type OverviewGridProps = { onOpenDay: (date: IsoDate) => void };
 

@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ActivityIndicator, View } from 'react-native';
 
+import PlanOption from './PlanOption';
 import AppText from '../../../components/AppText';
 import Footnote from '../../../components/Footnote';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -9,7 +10,6 @@ import type { PlansResult } from '../../../hooks/usePlans';
 import { ICON_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
 import { defineThemedStyles, usePalette } from '../../../theme/themeContext';
 import type { PlanId } from '../../../types/billing';
-import PlanOption from './PlanOption';
 
 const PLAN_IDS: PlanId[] = ['yearly', 'monthly'];
 /** The height of the two options, so that nothing moves when they arrive. */

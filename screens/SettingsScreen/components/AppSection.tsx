@@ -4,13 +4,13 @@ import Languages from 'lucide-react-native/icons/languages';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 
+import LanguageDialog from './LanguageDialog';
+import PreferenceLink from './PreferenceLink';
 import CardSection from '../../../components/CardSection';
 import { useActions, useAppState } from '../../../hooks/useAppState';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectSubscriptionStatus } from '../../../store/selectors';
 import type { Navigation } from '../../../types/navigation';
-import LanguageDialog from './LanguageDialog';
-import PreferenceLink from './PreferenceLink';
 
 const AppSection = () => {
   const navigation = useNavigation<Navigation>();

@@ -4,13 +4,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
+import PreferenceLink from './PreferenceLink';
+import ReminderTimeDialog from './ReminderTimeDialog';
 import CardSection from '../../../components/CardSection';
 import { useAppState } from '../../../hooks/useAppState';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectProfile, selectSelectedCalendarIds } from '../../../store/selectors';
 import type { Navigation } from '../../../types/navigation';
-import PreferenceLink from './PreferenceLink';
-import ReminderTimeDialog from './ReminderTimeDialog';
 
 const ForecastSection = () => {
   const navigation = useNavigation<Navigation>();

@@ -4,13 +4,13 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
+import PreferenceLink from './PreferenceLink';
 import CardSection from '../../../components/CardSection';
 import { useActions, useAppState, useDevice } from '../../../hooks/useAppState';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectCalendarPermission } from '../../../store/selectors';
 import type { Navigation } from '../../../types/navigation';
 import type { PermissionStatus } from '../../../types/services';
-import PreferenceLink from './PreferenceLink';
 
 const PrivacySection = () => {
   const navigation = useNavigation<Navigation>();

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import Stepper from './Stepper';
 import Card from '../../../components/Card';
 import StatusMessage from '../../../components/StatusMessage';
 import {
@@ -14,7 +15,6 @@ import { changeCycleLength, changePeriodLength, type CycleForm } from '../../../
 import { getMaxPeriodLength, isValidPeriodLength } from '../../../domain/validation';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { SPACING } from '../../../theme/metrics';
-import Stepper from './Stepper';
 
 type LengthFieldsProps = {
   form: CycleForm;
