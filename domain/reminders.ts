@@ -32,6 +32,10 @@ export interface Reminder {
   level: Level;
 }
 
+export function isTooLateToSchedule(fireAt: number, now: number): boolean {
+  return fireAt < now + SCHEDULING_MARGIN_MS;
+}
+
 export function getReminderTiming(
   event: CalendarEventRef,
   { reminderTime, now, timeZone }: ReminderClock,
@@ -39,7 +43,7 @@ export function getReminderTiming(
   const eventDate = getLocalDate(event.start, timeZone);
   const fireDate = addDays(eventDate, -1);
   const fireAt = getInstant(fireDate, reminderTime, timeZone);
-  return { eventDate, fireDate, fireAt, hasPassed: fireAt < now + SCHEDULING_MARGIN_MS };
+  return { eventDate, fireDate, fireAt, hasPassed: isTooLateToSchedule(fireAt, now) };
 }
 
 /** Returns the reminders that should be scheduled, earliest first. */

@@ -4,14 +4,18 @@ import { addMark, removeMarks } from './markWrites';
 import { selectLocalization, selectMarkMatches, selectProfile } from './selectors';
 import type { AppState, ReminderActions, SliceContext } from './types';
 import { createMark } from '../domain/importantMarks';
-import { planReminders } from '../domain/reminders';
+import { isTooLateToSchedule, planReminders } from '../domain/reminders';
 import type { CalendarEventRef } from '../types/calendar';
 import type { ReminderNotification } from '../types/services';
+import { MINUTE_MS } from '../utils/isoDate';
+
+/** Android's inexact alarms can fire this late, so a reminder that is due is not yet cancelled. */
+const MAX_DELIVERY_DELAY_MS = 60 * MINUTE_MS;
 
 function buildNotifications(state: AppState): ReminderNotification[] {
   const { getText, formatTitle } = selectLocalization(state);
   const { reminderTime } = state.settings;
-  const clock = { reminderTime, now: Date.now(), timeZone: state.timeZone };
+  const clock = { reminderTime, now: Date.now() - MAX_DELIVERY_DELAY_MS, timeZone: state.timeZone };
   const reminders = planReminders(selectMarkMatches(state), selectProfile(state), clock);
   return reminders.map(({ id, fireAt, date, title, level }) => ({
     id,
@@ -53,14 +57,16 @@ export function createReminderSlice(context: SliceContext): ReminderActions {
 
   async function replaceNotifications(expectedNotifications: ReminderNotification[]) {
     const scheduledNotifications = await notifications.listScheduled();
-    for (const { id } of scheduledNotifications) {
-      if (!expectedNotifications.some((expected) => expected.id === id)) {
-        await notifications.cancelNotification(id);
+    for (const scheduled of scheduledNotifications) {
+      if (!expectedNotifications.some((expected) => shallow(scheduled, expected))) {
+        await notifications.cancelNotification(scheduled.id);
       }
     }
     for (const expected of expectedNotifications) {
-      const isScheduled = scheduledNotifications.some((scheduled) => shallow(scheduled, expected));
-      if (!isScheduled || !hasScheduledSinceLaunch) {
+      const isScheduled =
+        hasScheduledSinceLaunch &&
+        scheduledNotifications.some((scheduled) => shallow(scheduled, expected));
+      if (!isScheduled && !isTooLateToSchedule(expected.fireAt, Date.now())) {
         await notifications.scheduleNotification(expected, getChannelName());
       }
     }

@@ -151,6 +151,15 @@ describe('a reminder', () => {
     ]);
   });
 
+  it('survives a resume while its delivery is a few minutes late', async () => {
+    const device = await launchAndMark();
+
+    jest.setSystemTime(parseTime('2027-01-27T20:10'));
+    await resumeApp(device);
+
+    expect(device.notifications.scheduled).toHaveLength(1);
+  });
+
   it('is scheduled exactly once after the OS has lost it', async () => {
     const device = await launchAndMark();
     device.notifications.scheduled = [];
