@@ -33,11 +33,13 @@ const AppDialog = ({ title, onDismiss, confirmButton, isTopAligned, children }: 
         style={isTopAligned && styles.topAligned}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="number">
-            {title}
-          </AppText>
-          {children}
+        <View role="dialog" aria-label={title} style={styles.body}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="number">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>{' '}
           <View style={styles.buttons}>
             <AppButton
               isCompact
@@ -47,7 +49,7 @@ const AppDialog = ({ title, onDismiss, confirmButton, isTopAligned, children }: 
             />
             {confirmButton}
           </View>
-        </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -63,8 +65,15 @@ const useStyles = defineThemedStyles((palette) => ({
     borderRadius: RADIUS.panel,
     backgroundColor: palette.card,
   },
-  content: { gap: SPACING.md, padding: SPACING.xxl, paddingBottom: SPACING.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
+  body: { flexShrink: 1 },
+  content: { gap: SPACING.md, padding: SPACING.xxl, paddingBottom: 0 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+  },
 }));
 
 export default AppDialog;

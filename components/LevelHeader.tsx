@@ -28,7 +28,7 @@ const LevelHeader = ({ level, overline, children }: LevelHeaderProps) => {
   const motifSize = isLargeText ? STACKED_MOTIF_SIZE : Math.min(MOTIF_SIZE, width - MIN_TEXT_WIDTH);
   const motifSpace = isLargeText
     ? { paddingBottom: motifSize + SPACING.lg }
-    : { paddingRight: motifSize - SPACING.lg };
+    : { paddingRight: motifSize - SPACING.sm };
 
   return (
     <View style={{ paddingTop: insets.top + TOP_BAR_HEIGHT }}>
@@ -43,9 +43,9 @@ const LevelHeader = ({ level, overline, children }: LevelHeaderProps) => {
 
 const styles = StyleSheet.create({
   text: {
-    minHeight: MOTIF_SIZE,
+    minHeight: MOTIF_SIZE + SPACING.sm,
     padding: SPACING.xxl,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     paddingBottom: BOTTOM_PADDING,
   },
 });

@@ -51,7 +51,12 @@ const LevelIllustration = ({ level, motifSize, motifAlignment }: LevelIllustrati
 };
 
 const styles = StyleSheet.create({
-  motif: { position: 'absolute', bottom: RADIUS.panel + SPACING.sm, width: '100%' },
+  motif: {
+    position: 'absolute',
+    bottom: RADIUS.panel + SPACING.sm,
+    width: '100%',
+    paddingHorizontal: SPACING.xs,
+  },
   hills: { position: 'absolute', bottom: 0 },
 });
 

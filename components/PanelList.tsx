@@ -1,12 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Animated, View, type FlatList, type FlatListProps } from 'react-native';
 
+import FloatingBar from './FloatingBar';
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useScrollFade } from '../hooks/useScrollFade';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { defineThemedStyles } from '../theme/themeContext';
-
-/** The scroll offsets over which the top bar turns opaque, before the header's text reaches it. */
-const BAR_FADE_RANGE = [0, SPACING.xxl];
 
 /** The number of screen heights that stay mounted. */
 const WINDOW_SIZE = 5;
@@ -35,20 +34,13 @@ const PanelList = <Item,>({
   panelHeader,
   ...listProps
 }: PanelListProps<Item>) => {
-  const [{ barOpacity, handleScroll }] = useState(createScrollAnimation);
+  const { opacity, handleScroll } = useScrollFade();
   const bottomPadding = useBottomPadding();
   const styles = useStyles();
 
   return (
     <View style={styles.screen}>
-      <View style={styles.topBar}>
-        <Animated.View style={[styles.barBackground, { opacity: barOpacity }]}>
-          <View style={styles.cornerClip}>
-            <View style={styles.cornerMask} />
-          </View>
-        </Animated.View>
-        {topBar}
-      </View>
+      <FloatingBar backgroundOpacity={opacity}>{topBar}</FloatingBar>
       <View style={[styles.overscroll, { backgroundColor: headerColor }]} />
       <AnimatedList
         {...listProps}
@@ -67,39 +59,8 @@ const PanelList = <Item,>({
   );
 };
 
-function createScrollAnimation() {
-  const scrollOffset = new Animated.Value(0);
-  return {
-    barOpacity: scrollOffset.interpolate({
-      inputRange: BAR_FADE_RANGE,
-      outputRange: [0, 1],
-      extrapolate: 'clamp',
-    }),
-    handleScroll: Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
-      useNativeDriver: true,
-    }),
-  };
-}
-
 const useStyles = defineThemedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.panel },
-  topBar: { position: 'absolute', zIndex: 1, width: '100%' },
-  barBackground: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    pointerEvents: 'none',
-    backgroundColor: palette.background,
-  },
-  // The inner edge of a thick rounded border draws the panel's corners below the bar.
-  cornerClip: { top: '100%', height: RADIUS.panel, overflow: 'hidden' },
-  cornerMask: {
-    height: 4 * RADIUS.panel,
-    margin: -RADIUS.panel,
-    borderWidth: RADIUS.panel,
-    borderRadius: 2 * RADIUS.panel,
-    borderColor: palette.background,
-  },
   overscroll: { position: 'absolute', width: '100%', height: '50%' },
   content: { flexGrow: 1, backgroundColor: palette.panel },
   panelHeader: {

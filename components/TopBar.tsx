@@ -1,4 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,26 +10,36 @@ import { useLocalization } from '../hooks/useLocalization';
 import { SPACING, TOP_BAR_HEIGHT } from '../theme/metrics';
 
 type TopBarProps = PropsWithChildren<{
-  title: string;
+  title?: string;
   /** Absent on the home screen, whose title is the app's name. */
   onBack?: () => void;
+  /** Shows Close in place of Back. */
+  isModal?: boolean;
 }>;
 
 /** children are the trailing buttons. */
-const TopBar = ({ title, onBack, children }: TopBarProps) => {
+const TopBar = ({ title, onBack, isModal, children }: TopBarProps) => {
   const { getText } = useLocalization();
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.bar, { marginTop: insets.top }]}>
-      {onBack && <RoundButton icon={ArrowLeft} label={getText('common.back')} onPress={onBack} />}
-      <AppText
-        role="heading"
-        variant={onBack ? 'barTitle' : 'brand'}
-        style={[styles.title, !onBack && styles.brand]}
-      >
-        {title}
-      </AppText>
+      {onBack && (
+        <RoundButton
+          icon={isModal ? X : ArrowLeft}
+          label={getText(isModal ? 'common.close' : 'common.back')}
+          onPress={onBack}
+        />
+      )}
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant={onBack ? 'barTitle' : 'brand'}
+          style={[styles.title, !onBack && styles.brand]}
+        >
+          {title}
+        </AppText>
+      )}
       {children}
     </View>
   );

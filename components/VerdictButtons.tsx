@@ -11,6 +11,8 @@ import { defineThemedStyles, usePalette } from '../theme/themeContext';
 import type { ForecastDay, Verdict } from '../types/cycle';
 import { joinLabelParts } from '../utils/displayText';
 
+const MIN_BUTTON_WIDTH = 65;
+
 const VERDICT_OPTIONS = [
   { verdict: 'hit', Icon: Check },
   { verdict: 'miss', Icon: X },
@@ -67,7 +69,8 @@ const useStyles = defineThemedStyles((palette) => ({
   button: {
     flexGrow: 1,
     minHeight: TILE_SIZE,
-    paddingHorizontal: SPACING.md,
+    minWidth: MIN_BUTTON_WIDTH,
+    paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     borderColor: palette.outline,

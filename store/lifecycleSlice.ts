@@ -56,6 +56,13 @@ export function createLifecycleSlice(context: SliceContext): LifecycleActions {
   return {
     loadDatabase: () => enqueueTask(loadDatabase),
 
+    async reloadDatabase() {
+      await enqueueTask(loadDatabase);
+      if (getState().databaseStatus !== 'ready') {
+        getState().actions.showMessage('databaseError.retryFailed');
+      }
+    },
+
     resetDatabase: () =>
       runDeletion(async () => {
         await services.databaseFile.deleteDatabase();

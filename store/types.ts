@@ -56,6 +56,8 @@ interface SessionState {
 
 export interface LifecycleActions {
   loadDatabase: () => Promise<void>;
+  /** Loads again after a failure, and shows a message when that fails too. */
+  reloadDatabase: () => Promise<void>;
   /** Replaces a database that cannot be opened with an empty one. */
   resetDatabase: () => Promise<void>;
   deleteAllData: () => Promise<void>;

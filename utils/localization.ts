@@ -70,7 +70,10 @@ export function createLocalization(
     formatDate: weakMapMemoize((date: IsoDate, format: DateFormat) =>
       getDateFormatter(format).format(getUtcMidnight(date)),
     ),
-    formatTime: weakMapMemoize((instant: number) => getTimeFormatter(timeZone).format(instant)),
+    // A no-break space keeps "PM" on the line of its time.
+    formatTime: weakMapMemoize((instant: number) =>
+      getTimeFormatter(timeZone).format(instant).replace(/\s/g, '\u00a0'),
+    ),
     formatClockTime: (time) => getTimeFormatter('UTC').format(Date.parse(`2000-01-01T${time}:00Z`)),
     formatTitle: (title) => title.trim() || translateText(language, 'event.noTitle'),
   };

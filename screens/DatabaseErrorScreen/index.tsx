@@ -9,7 +9,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 type DatabaseErrorScreenProps = { status: 'unreadable' | 'newerSchema' };
 
 const DatabaseErrorScreen = ({ status }: DatabaseErrorScreenProps) => {
-  const { loadDatabase, resetDatabase } = useActions();
+  const { reloadDatabase, resetDatabase } = useActions();
   const { getText } = useLocalization();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -17,7 +17,7 @@ const DatabaseErrorScreen = ({ status }: DatabaseErrorScreenProps) => {
     <ErrorPage
       title={getText('databaseError.title')}
       description={getText(`databaseError.${status}`)}
-      onRetry={() => void loadDatabase()}
+      onRetry={() => void reloadDatabase()}
     >
       <AppButton
         isCompact

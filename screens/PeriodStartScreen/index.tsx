@@ -15,11 +15,15 @@ const PeriodStartScreen = ({ navigation }: ScreenProps<'PeriodStart'>) => {
   const { playHaptic } = useDevice();
   const { getText } = useLocalization();
   const [date, setDate] = useState(today);
+  const [isSaving, setIsSaving] = useState(false);
 
   const handleSave = async () => {
     playHaptic();
+    setIsSaving(true);
     if (await confirmPeriod(date)) {
       navigation.popTo('Forecast');
+    } else {
+      setIsSaving(false);
     }
   };
 
@@ -31,6 +35,7 @@ const PeriodStartScreen = ({ navigation }: ScreenProps<'PeriodStart'>) => {
         <AppButton
           label={getText('common.save')}
           isDisabled={getStartDateError(date, today) !== null}
+          isLoading={isSaving}
           onPress={() => void handleSave()}
         />
       }

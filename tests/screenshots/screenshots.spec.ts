@@ -28,6 +28,8 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await openScreenState(page, state, language, { fontScale });
+        // A phone has no hover state.
+        await page.mouse.move(0, 0);
         await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` });
       });
     }

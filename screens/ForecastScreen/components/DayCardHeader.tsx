@@ -6,6 +6,7 @@ import DateColumn from '../../../components/DateColumn';
 import IconTile from '../../../components/IconTile';
 import { getUncertainty } from '../../../domain/uncertainty';
 import { useAppState } from '../../../hooks/useAppState';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectProfile } from '../../../store/selectors';
 import { LEVEL_ICONS } from '../../../theme/levelIcons';
@@ -21,6 +22,8 @@ const DayCardHeader = ({ day, isToday }: DayCardHeaderProps) => {
   const uncertainty = getUncertainty(useAppState(selectProfile), day.date);
   const { getText } = useLocalization();
   const phaseColor = usePalette().phase[day.phase];
+  const isLargeText = useIsLargeText();
+  const cycleDay = getText('common.cycleDay', { cycleDay: day.cycleDay });
 
   return (
     <View style={styles.header}>
@@ -40,7 +43,7 @@ const DayCardHeader = ({ day, isToday }: DayCardHeaderProps) => {
             {getText(`phase.${day.phase}`)}
           </AppText>
           <AppText variant="label" color="secondary">
-            {`· ${getText('common.cycleDay', { cycleDay: day.cycleDay })}`}
+            {isLargeText ? cycleDay : `· ${cycleDay}`}
           </AppText>
         </View>
       </View>

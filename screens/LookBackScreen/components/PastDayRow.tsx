@@ -18,7 +18,7 @@ import { formatDayLabel } from '../../../utils/displayText';
 import { addDays, isSameMonth } from '../../../utils/isoDate';
 
 /** Fits the longest level name, so that every row wraps at the same screen width. */
-const MIN_DAY_WIDTH = 162;
+const MIN_DAY_WIDTHS = { en: 164, ja: 140 };
 
 type PastDayRowProps = { day: ForecastDay; isFirst: boolean };
 
@@ -36,7 +36,7 @@ const PastDayRow = ({ day, isFirst }: PastDayRowProps) => {
           testID={`past-day-${day.date}`}
           aria-label={formatDayLabel(localization, day)}
           onPress={() => navigation.navigate('DayDetail', { date: day.date })}
-          style={styles.day}
+          style={[styles.day, { minWidth: MIN_DAY_WIDTHS[localization.language] }]}
         >
           <DateColumn date={day.date} />
           <IconTile icon={LEVEL_ICONS[day.level]} tone={day.level} />
@@ -58,9 +58,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   day: {
-    // Takes the free space of a shared line; the buttons grow only on a line of their own.
-    flexGrow: 100,
-    minWidth: MIN_DAY_WIDTH,
+    flexGrow: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
