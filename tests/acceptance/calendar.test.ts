@@ -29,7 +29,7 @@ describe('check 4, overlap warning', () => {
       screen.getByLabelText('Board presentation, 2:00 PM – 3:00 PM, falls on a Rest day'),
     ).toBeVisible();
     expect(screen.getAllByText('For Board presentation')).toHaveLength(2);
-    expect(screen.getByText(/^Pack your notes, period supplies/)).toBeVisible();
+    expect(screen.getByText(/^Check how long it runs/)).toBeVisible();
   });
 });
 
