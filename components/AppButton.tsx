@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
+import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Touchable from './Touchable';
-import { ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET } from '../theme/metrics';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/metrics';
 import { defineThemedStyles, usePalette } from '../theme/themeContext';
 
 const COMPACT_HEIGHT = 40;
@@ -26,7 +27,7 @@ const AppButton = ({
   label,
   onPress,
   variant = 'filled',
-  icon: Icon,
+  icon,
   isCompact,
   isDisabled,
   isLoading,
@@ -51,7 +52,7 @@ const AppButton = ({
       style={[styles.button, isCompact && styles.compact, styles[variant], style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {Icon && !isLoading && <Icon size={ICON_SIZE.medium} color={color} />}
+      {icon && !isLoading && <AppIcon icon={icon} color={color} />}
       <AppText
         variant={isCompact || variant === 'text' ? 'bodyStrong' : 'title'}
         isCentered

@@ -13,10 +13,7 @@ import { PaletteContext } from '../theme/themeContext';
 const AppProviders = ({ children }: PropsWithChildren) => {
   const localization = useAppState(selectLocalization);
   const isDark = useColorScheme() === 'dark';
-  const paperTheme = useMemo(
-    () => buildPaperTheme(isDark, localization.language),
-    [isDark, localization.language],
-  );
+  const paperTheme = useMemo(() => buildPaperTheme(isDark), [isDark]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -6,7 +6,7 @@ import { MAX_FONT_SCALES, TYPE_SCALES, type TextVariant } from '../theme/typogra
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
-  color?: 'text' | 'secondary' | 'primary' | 'onPrimary' | 'error';
+  color?: 'text' | 'secondary' | 'primary' | 'onPrimary' | 'inverse' | 'error';
   isCentered?: boolean;
 };
 
@@ -34,6 +34,7 @@ const useStyles = defineThemedStyles((palette) => ({
   secondary: { color: palette.textSecondary },
   primary: { color: palette.primary },
   onPrimary: { color: palette.onPrimary },
+  inverse: { color: palette.background },
   error: { color: palette.error },
   centered: { textAlign: 'center' },
 }));

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
+import AppIcon from './AppIcon';
 import AppText from './AppText';
 import { ICON_SIZE, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
@@ -13,13 +14,13 @@ type IconLabelProps = {
 };
 
 /** A quiet line of text after a small icon. */
-const IconLabel = ({ icon: Icon, text, tone = 'neutral' }: IconLabelProps) => {
+const IconLabel = ({ icon, text, tone = 'neutral' }: IconLabelProps) => {
   const color = getToneColors(usePalette(), tone).foreground;
 
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
-        <Icon size={ICON_SIZE.small} color={color} />
+        <AppIcon icon={icon} size="small" color={color} />
       </View>
       <AppText variant="label" style={[styles.text, { color }]}>
         {text}

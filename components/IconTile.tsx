@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ICON_SIZE, RADIUS, SPACING, TILE_SIZE } from '../theme/metrics';
+import AppIcon from './AppIcon';
+import { RADIUS, SPACING, TILE_SIZE } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
 import { getToneColors, type Tone } from '../theme/tones';
 
@@ -12,12 +13,12 @@ type IconTileProps = {
   isLarge?: boolean;
 };
 
-const IconTile = ({ icon: Icon, tone = 'primary', isLarge }: IconTileProps) => {
+const IconTile = ({ icon, tone = 'primary', isLarge }: IconTileProps) => {
   const { container, foreground } = getToneColors(usePalette(), tone);
 
   return (
     <View style={[styles.tile, isLarge && styles.large, { backgroundColor: container }]}>
-      <Icon size={isLarge ? ICON_SIZE.large : ICON_SIZE.medium} color={foreground} />
+      <AppIcon icon={icon} size={isLarge ? 'large' : 'medium'} color={foreground} />
     </View>
   );
 };

@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
+import AppIcon from './AppIcon';
 import InfoRow, { type InfoRowProps } from './InfoRow';
 import Touchable from './Touchable';
 import { useLocalization } from '../hooks/useLocalization';
-import { ICON_SIZE, SPACING, TOUCH_TARGET } from '../theme/metrics';
+import { SPACING, TOUCH_TARGET } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
 import { joinLabelParts } from '../utils/displayText';
 
@@ -24,7 +25,7 @@ const LinkRow = ({ onPress, labelParts = [], ...rowProps }: LinkRowProps) => {
       <View style={styles.content}>
         <InfoRow {...rowProps} />
       </View>
-      <ChevronRight size={ICON_SIZE.medium} color={palette.textSecondary} />
+      <AppIcon icon={ChevronRight} color={palette.textSecondary} />
     </Touchable>
   );
 };

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import AppText from './AppText';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useActions, useAppState } from '../hooks/useAppState';
 import { useLocalization } from '../hooks/useLocalization';
 import type { Notice } from '../store/types';
 import { RADIUS, SPACING } from '../theme/metrics';
+import { TYPE_SCALES } from '../theme/typography';
 import type { Localization } from '../utils/localization';
 
 const NOTICE_DURATION_MS = 8000;
@@ -45,6 +47,7 @@ const NoticeSnackbar = () => {
     notice.kind === 'checkIn'
       ? {
           label: localization.getText('checkIn.undo'),
+          labelStyle: TYPE_SCALES[localization.language].bodyStrong,
           onPress: () => void restoreProfile(notice.previousProfile),
         }
       : undefined;
@@ -59,7 +62,9 @@ const NoticeSnackbar = () => {
       onDismiss={dismissNotice}
       style={styles.snackbar}
     >
-      {text}
+      <AppText variant="bodyMedium" color="inverse">
+        {text}
+      </AppText>
     </Snackbar>
   );
 };

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 
+import AppIcon from './AppIcon';
 import Touchable from './Touchable';
-import { ICON_SIZE, TILE_SIZE, TOUCH_TARGET } from '../theme/metrics';
+import { TILE_SIZE, TOUCH_TARGET } from '../theme/metrics';
 import { defineThemedStyles, usePalette } from '../theme/themeContext';
 
 type RoundButtonProps = {
@@ -13,7 +14,7 @@ type RoundButtonProps = {
 };
 
 const RoundButton = ({
-  icon: Icon,
+  icon,
   label,
   onPress,
   variant = 'translucent',
@@ -30,7 +31,7 @@ const RoundButton = ({
       onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
-      <Icon size={ICON_SIZE.medium} color={variant === 'tonal' ? palette.primary : palette.text} />
+      <AppIcon icon={icon} color={variant === 'tonal' ? palette.primary : palette.text} />
     </Touchable>
   );
 };

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
-import { ICON_SIZE } from '../theme/metrics';
+import AppIcon from './AppIcon';
 import { usePalette } from '../theme/themeContext';
 
 type SelectionIndicatorProps = { isSelected: boolean };
@@ -10,9 +10,9 @@ const SelectionIndicator = ({ isSelected }: SelectionIndicatorProps) => {
   const palette = usePalette();
 
   return isSelected ? (
-    <CircleCheck size={ICON_SIZE.large} color={palette.primary} />
+    <AppIcon icon={CircleCheck} size="large" color={palette.primary} />
   ) : (
-    <Circle size={ICON_SIZE.large} color={palette.textSecondary} />
+    <AppIcon icon={Circle} size="large" color={palette.textSecondary} />
   );
 };
 

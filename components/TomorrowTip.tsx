@@ -1,11 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Touchable from './Touchable';
 import { useLocalization } from '../hooks/useLocalization';
 import { useTomorrowTip } from '../hooks/useTomorrowTip';
-import { ICON_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
 import type { ForecastDay, IsoDate } from '../types/cycle';
 import { joinLabelParts } from '../utils/displayText';
@@ -40,7 +41,7 @@ const TomorrowTip = ({ today, onOpenDay, style }: TomorrowTipProps) => {
         </AppText>
         <AppText variant="label">{tip.text}</AppText>
       </View>
-      <ChevronRight size={ICON_SIZE.small} color={foreground} />
+      <AppIcon icon={ChevronRight} size="small" color={foreground} />
     </Touchable>
   );
 };

@@ -2,11 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
+import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Touchable from './Touchable';
 import { useActions, useAppState, useDevice } from '../hooks/useAppState';
 import { useLocalization } from '../hooks/useLocalization';
-import { ICON_SIZE, RADIUS, SPACING, TILE_SIZE } from '../theme/metrics';
+import { RADIUS, SPACING, TILE_SIZE } from '../theme/metrics';
 import { defineThemedStyles, usePalette } from '../theme/themeContext';
 import type { ForecastDay, Verdict } from '../types/cycle';
 import { joinLabelParts } from '../utils/displayText';
@@ -14,8 +15,8 @@ import { joinLabelParts } from '../utils/displayText';
 const MIN_BUTTON_WIDTH = 65;
 
 const VERDICT_OPTIONS = [
-  { verdict: 'hit', Icon: Check },
-  { verdict: 'miss', Icon: X },
+  { verdict: 'hit', icon: Check },
+  { verdict: 'miss', icon: X },
 ] as const;
 
 type VerdictButtonsProps = { day: ForecastDay };
@@ -37,7 +38,7 @@ const VerdictButtons = ({ day }: VerdictButtonsProps) => {
 
   return (
     <View role="radiogroup" style={styles.group}>
-      {VERDICT_OPTIONS.map(({ verdict, Icon }) => {
+      {VERDICT_OPTIONS.map(({ verdict, icon }) => {
         const isSelected = verdict === savedVerdict;
         const text = localization.getText(`verdict.${verdict}`);
         return (
@@ -53,7 +54,11 @@ const VerdictButtons = ({ day }: VerdictButtonsProps) => {
             onPress={() => handlePress(verdict)}
             style={[styles.button, isSelected && styles.selected]}
           >
-            <Icon size={ICON_SIZE.small} color={isSelected ? palette.onPrimary : palette.text} />
+            <AppIcon
+              icon={icon}
+              size="small"
+              color={isSelected ? palette.onPrimary : palette.text}
+            />
             <AppText variant="labelStrong" color={isSelected ? 'onPrimary' : 'text'}>
               {text}
             </AppText>

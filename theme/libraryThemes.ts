@@ -3,16 +3,16 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'reac
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
 import { TYPE_SCALES } from './typography';
-import type { Language } from '../types/settings';
 
 export function getPalette(isDark: boolean): Palette {
   return isDark ? DARK_PALETTE : LIGHT_PALETTE;
 }
 
-export function buildPaperTheme(isDark: boolean, language: Language): MD3Theme {
+export function buildPaperTheme(isDark: boolean): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const palette = getPalette(isDark);
-  const { fontFamily } = TYPE_SCALES[language].bodyStrong;
+  // Paper's own text is the digits of the time picker, so one font serves both languages.
+  const { fontFamily } = TYPE_SCALES.en.bodyStrong;
   return {
     ...baseTheme,
     // Each weight is its own font family, so fontWeight must stay normal.

@@ -25,7 +25,7 @@ const DayTips = ({ day, events }: DayTipsProps) => {
       {timings.map((when) => (
         <CardSection key={when} title={getText(`tips.${when}`)}>
           {selectTips(day, when, events, timeZone).map((selectedTip, index) => (
-            <TipRow key={index} selectedTip={selectedTip} />
+            <TipRow key={index} {...selectedTip} />
           ))}
         </CardSection>
       ))}

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import AppText from '../../../components/AppText';
 import InfoRow from '../../../components/InfoRow';
 import type { SelectedTip } from '../../../domain/tips';
@@ -6,9 +8,7 @@ import { usePalette } from '../../../theme/themeContext';
 import { TIP_ICONS } from '../../../theme/tipIcons';
 import { formatTip } from '../../../utils/displayText';
 
-type TipRowProps = { selectedTip: SelectedTip };
-
-const TipRow = ({ selectedTip }: TipRowProps) => {
+const TipRow = (selectedTip: SelectedTip) => {
   const localization = useLocalization();
   const palette = usePalette();
   const { tip, event } = selectedTip;
@@ -29,4 +29,4 @@ const TipRow = ({ selectedTip }: TipRowProps) => {
   );
 };
 
-export default TipRow;
+export default memo(TipRow);

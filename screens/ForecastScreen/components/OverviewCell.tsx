@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { isWarningLevel } from '../../../domain/forecast';
@@ -7,7 +8,7 @@ import { useAppState } from '../../../hooks/useAppState';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectDayEvents } from '../../../store/selectors';
 import { LEVEL_ICONS } from '../../../theme/levelIcons';
-import { ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET } from '../../../theme/metrics';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../../theme/metrics';
 import { defineThemedStyles, usePalette } from '../../../theme/themeContext';
 import type { ForecastDay, IsoDate } from '../../../types/cycle';
 import { formatDayLabel, joinLabelParts } from '../../../utils/displayText';
@@ -28,7 +29,6 @@ const OverviewCell = ({ day, isToday, onOpenDay }: OverviewCellProps) => {
   const localization = useLocalization();
   const { container, foreground } = usePalette().level[day.level];
   const styles = useStyles();
-  const LevelIcon = LEVEL_ICONS[day.level];
   const label = joinLabelParts(localization, [
     formatDayLabel(localization, day),
     warningCount > 0 && localization.getText('forecast.plansToPrepare', { count: warningCount }),
@@ -47,7 +47,7 @@ const OverviewCell = ({ day, isToday, onOpenDay }: OverviewCellProps) => {
       <AppText variant="gridCellStrong" style={{ color: foreground }}>
         {getDayOfMonth(day.date)}
       </AppText>
-      <LevelIcon size={ICON_SIZE.small} color={foreground} />
+      <AppIcon icon={LEVEL_ICONS[day.level]} size="small" color={foreground} />
       {warningCount > 0 && (
         <View style={styles.badge}>
           <AppText variant="captionStrong" allowFontScaling={false} style={styles.badgeText}>

@@ -2,12 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ActivityIndicator, View } from 'react-native';
 
 import PlanOption from './PlanOption';
+import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
 import Footnote from '../../../components/Footnote';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLocalization } from '../../../hooks/useLocalization';
 import type { PlansResult } from '../../../hooks/usePlans';
-import { ICON_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
+import { RADIUS, SPACING } from '../../../theme/metrics';
 import { defineThemedStyles, usePalette } from '../../../theme/themeContext';
 import type { PlanId } from '../../../types/billing';
 
@@ -34,7 +35,7 @@ const PlanPicker = ({ plans, selectedPlan, onSelect }: PlanPickerProps) => {
           {plans === 'loading' ? (
             <ActivityIndicator aria-hidden color={palette.primary} />
           ) : (
-            <CloudOff size={ICON_SIZE.large} color={palette.textSecondary} />
+            <AppIcon icon={CloudOff} size="large" color={palette.textSecondary} />
           )}
           <AppText color="secondary" isCentered>
             {getText(`paywall.${plans}`)}
