@@ -61,6 +61,10 @@ const HERMES_RULES = {
   ],
   'no-restricted-syntax': [
     'error',
+    {
+      selector: "JSXExpressionContainer > Literal[value=' ']",
+      message: 'A string outside Text is an error on a phone.',
+    },
     { selector: "Literal[value='web']", message: 'Browser-only code belongs in dev/.' },
     {
       selector: "Property[key.name='hour12']",

@@ -39,7 +39,7 @@ const AppDialog = ({ title, onDismiss, confirmButton, isTopAligned, children }: 
               {title}
             </AppText>
             {children}
-          </ScrollView>{' '}
+          </ScrollView>
           <View style={styles.buttons}>
             <AppButton
               isCompact

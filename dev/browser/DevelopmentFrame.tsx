@@ -4,9 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { LIGHT_PALETTE } from '../../theme/palettes';
 import type { Fakes } from '../fakes';
 import { listBillingSwitches, listDeviceSwitches, type Switches } from '../switches';
+import { isWindowFramed } from './phoneWindow';
 import { SCENARIOS } from './scenarios';
-
-const MIN_FRAMED_WIDTH = 820;
 
 const SCENARIO_SWITCHES: Switches = {
   'saved in this browser': () => window.location.assign('/'),
@@ -30,11 +29,12 @@ type DevelopmentFrameProps = PropsWithChildren<{ fakes: Fakes; emitResume: () =>
 
 /** In a wide window, shows the app at phone size beside the scenarios and the fakes' switches. */
 const DevelopmentFrame = ({ fakes, emitResume, children }: DevelopmentFrameProps) => {
-  const isFramed = useWindowDimensions().width >= MIN_FRAMED_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isFramed = isWindowFramed();
 
   return (
     <div style={isFramed ? styles.page : styles.fill}>
-      <div style={isFramed ? styles.phone : styles.fill}>{children}</div>
+      <div style={isFramed ? { ...styles.phone, width, height } : styles.fill}>{children}</div>
       {isFramed && (
         <aside style={styles.sidebar}>
           <SwitchGroup title="Scenarios" switches={SCENARIO_SWITCHES} />
@@ -58,8 +58,7 @@ const styles = {
   },
   phone: {
     display: 'flex',
-    width: 390,
-    height: 'min(844px, 96vh)',
+    maxHeight: '96vh',
     overflow: 'hidden',
     borderRadius: 32,
   },

@@ -13,7 +13,7 @@ import {
   listSampleEvents,
   type SampleContext,
 } from '../sampleCalendar';
-import { emulateFontScale } from './fontScale';
+import { emulatePhoneWindow } from './phoneWindow';
 import { SCENARIOS, type Scenario } from './scenarios';
 import { seedScenario } from './seedScenario';
 
@@ -84,9 +84,7 @@ export async function createBrowserServices(parameters: URLSearchParams) {
   if (scenario) {
     await seedScenario(scenario, await databaseFile.openDatabase(), fakes, today);
   }
-  if (parameters.has('fontScale')) {
-    emulateFontScale(Number(parameters.get('fontScale')));
-  }
+  emulatePhoneWindow(Number(parameters.get('fontScale') ?? 1));
 
   // A deadline makes react-native-web render list batches on timers, as a phone does. Without one it
   // waits for idle callbacks, which headless Chromium can withhold indefinitely.

@@ -26,7 +26,11 @@ const ReminderTimeDialog = ({ onDismiss }: ReminderTimeDialogProps) => {
   const { getText, language } = useLocalization();
   const [reminderTime, setReminderTime] = useState(savedTime);
   const [focusedField, setFocusedField] = useState<'hours' | 'minutes'>('hours');
-  const [isTyping, setIsTyping] = useState(false);
+  const [prefersTyping, setPrefersTyping] = useState(false);
+  const { width, height } = useWindowDimensions();
+  // In a landscape window, such as a split screen, the picker lays its dial out too wide.
+  const hasDial = width <= height;
+  const isTyping = prefersTyping || !hasDial;
 
   const handleSave = () => {
     onDismiss();
@@ -44,12 +48,14 @@ const ReminderTimeDialog = ({ onDismiss }: ReminderTimeDialogProps) => {
         <AppText variant="label" color="secondary" style={styles.hint}>
           {getText('settings.reminderTimeHint')}
         </AppText>
-        <RoundButton
-          variant="tonal"
-          icon={isTyping ? Clock : Keyboard}
-          label={getText(isTyping ? 'settings.useDial' : 'settings.typeTime')}
-          onPress={() => setIsTyping(!isTyping)}
-        />
+        {hasDial && (
+          <RoundButton
+            variant="tonal"
+            icon={isTyping ? Clock : Keyboard}
+            label={getText(isTyping ? 'settings.useDial' : 'settings.typeTime')}
+            onPress={() => setPrefersTyping(!prefersTyping)}
+          />
+        )}
       </View>
       <View style={styles.picker}>
         <TimePicker
