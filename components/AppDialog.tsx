@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppButton from './AppButton';
 import AppText from './AppText';
@@ -22,7 +23,14 @@ type AppDialogProps = PropsWithChildren<{
 /** Built on Paper's Modal, because its Dialog labels the backdrop in English only. */
 const AppDialog = ({ title, onDismiss, confirmButton, isTopAligned, children }: AppDialogProps) => {
   const { getText } = useLocalization();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
+  // The content carries the size, because on iOS Paper splits its container's style over two views.
+  const size = {
+    width: Math.min(MAX_DIALOG_WIDTH, width - SPACING.lg),
+    maxHeight: height - insets.top - insets.bottom - SPACING.xxxl,
+  };
 
   return (
     <Portal>
@@ -33,8 +41,8 @@ const AppDialog = ({ title, onDismiss, confirmButton, isTopAligned, children }: 
         style={isTopAligned && styles.topAligned}
         contentContainerStyle={styles.dialog}
       >
-        <View role="dialog" aria-label={title} style={styles.body}>
-          <ScrollView contentContainerStyle={styles.content}>
+        <View role="dialog" aria-label={title} style={size}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="number">
               {title}
             </AppText>
@@ -59,13 +67,9 @@ const useStyles = defineThemedStyles((palette) => ({
   topAligned: { justifyContent: 'flex-start', paddingTop: SPACING.lg },
   dialog: {
     alignSelf: 'center',
-    width: '94%',
-    maxWidth: MAX_DIALOG_WIDTH,
-    maxHeight: '94%',
     borderRadius: RADIUS.panel,
     backgroundColor: palette.card,
   },
-  body: { flexShrink: 1 },
   content: { gap: SPACING.md, padding: SPACING.xxl, paddingBottom: 0 },
   buttons: {
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import { useActions, useAppState } from '../hooks/useAppState';
 import { useLocalization } from '../hooks/useLocalization';
 import type { Notice } from '../store/types';
 import { RADIUS, SPACING } from '../theme/metrics';
-import { TYPE_SCALES } from '../theme/typography';
+import { MAX_FONT_SCALES, TYPE_SCALES } from '../theme/typography';
 import type { Localization } from '../utils/localization';
 
 const NOTICE_DURATION_MS = 8000;
@@ -47,7 +47,8 @@ const NoticeSnackbar = () => {
     notice.kind === 'checkIn'
       ? {
           label: localization.getText('checkIn.undo'),
-          labelStyle: TYPE_SCALES[localization.language].bodyStrong,
+          labelStyle: TYPE_SCALES[localization.language].barTitle,
+          maxFontSizeMultiplier: MAX_FONT_SCALES.barTitle,
           onPress: () => void restoreProfile(notice.previousProfile),
         }
       : undefined;

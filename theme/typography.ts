@@ -67,7 +67,7 @@ export const TYPE_SCALES = {
 
 export type TextVariant = keyof typeof TYPE_SCALES.en;
 
-/** Limits for text that is already large, or that sits in the top bar or a seven-column grid. */
+/** Limits for text that is already large, or that sits in a bar or a seven-column grid. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   brand: 1.3,
   figure: 1.3,

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { translateText } from '../../utils/translation';
 
 /** A Tuesday morning in the configured time zone. */
@@ -27,4 +29,6 @@ export async function openScreenState(page, [scenario, ...steps], language, para
   }
   // Dialogs and the snackbar fade in.
   await page.waitForTimeout(400);
+  const errorTitle = page.getByText(translateText(language, 'unexpectedError.title'));
+  await expect(errorTitle).toBeVisible({ visible: scenario === 'unexpected-error' });
 }

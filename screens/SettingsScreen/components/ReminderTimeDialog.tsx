@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { en, ja, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
 import AppButton from '../../../components/AppButton';
