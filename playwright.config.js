@@ -18,6 +18,7 @@ function findChromium() {
 
 module.exports = defineConfig({
   fullyParallel: true,
+  workers: '100%',
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

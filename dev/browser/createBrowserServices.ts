@@ -86,8 +86,8 @@ export async function createBrowserServices(parameters: URLSearchParams) {
   }
   emulatePhoneWindow(Number(parameters.get('fontScale') ?? 1));
 
-  // A deadline makes react-native-web render list batches on timers, as a phone does. Without one it
-  // waits for idle callbacks, which headless Chromium can withhold indefinitely.
+  // A deadline makes react-native-web render list batches on timers, as a phone does. Without one
+  // it waits for idle callbacks, which headless Chromium can withhold indefinitely.
   InteractionManager.setDeadline(LIST_BATCH_DEADLINE_MS);
 
   return { ...fakes, databaseFile, system };

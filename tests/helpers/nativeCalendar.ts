@@ -23,3 +23,15 @@ export function createCalendarLibraryMock() {
     listEvents: jest.fn(async () => [createNativeEvent()]),
   };
 }
+
+export const accessedNames = new Set();
+
+/** Adds every property that is read from target to accessedNames, whether or not it exists. */
+export function recordAccess(target) {
+  return new Proxy(target, {
+    get(_target, name) {
+      accessedNames.add(String(name));
+      return target[name];
+    },
+  });
+}

@@ -30,7 +30,10 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
         await openScreenState(page, state, language, { fontScale });
         // A phone has no hover state.
         await page.mouse.move(0, 0);
-        await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` });
+        await page.screenshot({
+          path: `screenshots/${variantName}/${stateName}.png`,
+          animations: 'disabled',
+        });
       });
     }
   });

@@ -9,6 +9,7 @@ import AppDialog from '../../../components/AppDialog';
 import AppText from '../../../components/AppText';
 import RoundButton from '../../../components/RoundButton';
 import { useActions, useAppState } from '../../../hooks/useAppState';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { SPACING } from '../../../theme/metrics';
 import { buildClockTime, parseClockTime } from '../../../utils/clockTime';
@@ -28,8 +29,9 @@ const ReminderTimeDialog = ({ onDismiss }: ReminderTimeDialogProps) => {
   const [focusedField, setFocusedField] = useState<'hours' | 'minutes'>('hours');
   const [prefersTyping, setPrefersTyping] = useState(false);
   const { width, height } = useWindowDimensions();
-  // In a landscape window, such as a split screen, the picker lays its dial out too wide.
-  const hasDial = width <= height;
+  const isLargeText = useIsLargeText();
+  // The dial fits neither beside enlarged text nor in a landscape window, such as a split screen.
+  const hasDial = !isLargeText && width <= height;
   const isTyping = prefersTyping || !hasDial;
 
   const handleSave = () => {
