@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppState } from '../hooks/useAppState';
+import { FontScaleContext } from '../hooks/useIsLargeText';
 import { LocalizationContext } from '../hooks/useLocalization';
 import { selectLocalization } from '../store/selectors';
 import { buildPaperTheme, getPalette } from '../theme/libraryThemes';
@@ -13,16 +14,19 @@ import { PaletteContext } from '../theme/themeContext';
 const AppProviders = ({ children }: PropsWithChildren) => {
   const localization = useAppState(selectLocalization);
   const isDark = useColorScheme() === 'dark';
+  const { fontScale } = useWindowDimensions();
   const paperTheme = useMemo(() => buildPaperTheme(isDark), [isDark]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <LocalizationContext value={localization}>
         <PaletteContext value={getPalette(isDark)}>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar style="auto" />
-            {children}
-          </PaperProvider>
+          <FontScaleContext value={fontScale}>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar style="auto" />
+              {children}
+            </PaperProvider>
+          </FontScaleContext>
         </PaletteContext>
       </LocalizationContext>
     </SafeAreaProvider>

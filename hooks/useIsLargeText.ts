@@ -1,8 +1,11 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
 
 const LARGE_FONT_SCALE = 1.3;
 
+/** A context spares every list row its own subscription to the window's dimensions. */
+export const FontScaleContext = createContext(1);
+
 /** True when text is enlarged so far that side-by-side layouts must stack. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  return use(FontScaleContext) >= LARGE_FONT_SCALE;
 }

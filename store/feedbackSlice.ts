@@ -1,9 +1,10 @@
+import { applyOptimistically } from './applyOptimistically';
 import type { FeedbackActions, SliceContext } from './types';
 import { saveFeedback } from '../database/feedbackRepository';
 import type { ForecastFeedback } from '../types/cycle';
 
 export function createFeedbackSlice(context: SliceContext): FeedbackActions {
-  const { getState, setState, writeData } = context;
+  const { getState, writeData } = context;
 
   return {
     async saveVerdict(day, verdict) {
@@ -17,8 +18,10 @@ export function createFeedbackSlice(context: SliceContext): FeedbackActions {
           verdict,
           markedAt: Date.now(),
         };
-        await saveFeedback(database, entry);
-        setState({ feedback: [...feedback.filter(({ date }) => date !== day.date), entry] });
+        const entries = [...feedback.filter(({ date }) => date !== day.date), entry];
+        await applyOptimistically(context, 'feedback', entries, () =>
+          saveFeedback(database, entry),
+        );
       });
     },
   };

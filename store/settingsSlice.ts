@@ -1,3 +1,4 @@
+import { applyOptimistically } from './applyOptimistically';
 import { selectSelectedCalendarIds } from './selectors';
 import type { SettingsActions, SliceContext } from './types';
 import { saveSettings } from '../database/settingsRepository';
@@ -5,14 +6,15 @@ import { toggleCalendarId } from '../domain/calendarSelection';
 import type { Settings } from '../types/settings';
 
 export function createSettingsSlice(context: SliceContext): SettingsActions {
-  const { getState, setState, writeData } = context;
+  const { getState, writeData } = context;
 
   /** getChanges runs on the queue, so it sees the result of every earlier change. */
   function writeSettings(getChanges: () => Partial<Settings>) {
     return writeData(async (database) => {
       const settings = { ...getState().settings, ...getChanges() };
-      await saveSettings(database, settings);
-      setState({ settings });
+      await applyOptimistically(context, 'settings', settings, () =>
+        saveSettings(database, settings),
+      );
     });
   }
 

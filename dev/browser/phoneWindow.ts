@@ -12,11 +12,11 @@ export function isWindowFramed(): boolean {
 
 /** Gives the app the size of its frame, and a text size setting, which react-native-web lacks. */
 export function emulatePhoneWindow(fontScale: number): void {
-  const getDimensions = Dimensions.get.bind(Dimensions);
-  Dimensions.get = (dimension) =>
-    Object.assign(getDimensions(dimension), { fontScale }, isWindowFramed() && PHONE_SIZE);
-  // A resize replaces the dimensions object, so this listener amends it before the app reads it.
-  Dimensions.addEventListener('change', () => Dimensions.get('window'));
+  const amendDimensions = () =>
+    Object.assign(Dimensions.get('window'), { fontScale }, isWindowFramed() && PHONE_SIZE);
+  amendDimensions();
+  // A resize replaces the dimensions object, and this listener runs before the app's.
+  Dimensions.addEventListener('change', amendDimensions);
   if (fontScale !== 1) {
     scaleTypography(fontScale);
   }

@@ -1,10 +1,13 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createDevice } from './device';
 import App from '../../App';
 
 /** Long enough for pending promises, a frame and a list batch. */
 const UPDATE_DELAY_MS = 100;
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 const runningApps = new WeakMap();
 
