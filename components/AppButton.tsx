@@ -54,7 +54,7 @@ const AppButton = ({
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {icon && !isLoading && <AppIcon icon={icon} color={color} />}
       <AppText
-        variant={isCompact || variant === 'text' ? 'bodyStrong' : 'title'}
+        variant={isCompact ? 'bodyStrong' : 'title'}
         isCentered
         style={[styles.label, { color }]}
       >

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -16,13 +15,12 @@ type FormScreenProps = PropsWithChildren<{
 }>;
 
 const FormScreen = ({ title, question, footer, children }: FormScreenProps) => {
-  const navigation = useNavigation();
   const bottomPadding = useBottomPadding();
   const styles = useStyles();
 
   return (
     <View style={styles.form}>
-      <TopBar title={title} onBack={() => navigation.goBack()} />
+      <TopBar title={title} />
       <ScrollView contentContainerStyle={styles.fields}>
         <AppText role="heading" variant="headline" style={styles.question}>
           {question}

@@ -1,8 +1,9 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import LevelMotif from './LevelMotif';
+import VerticalGradient from './VerticalGradient';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/themeContext';
 import type { Level } from '../types/cycle';
@@ -25,12 +26,11 @@ const LevelIllustration = ({ level, motifSize, motifAlignment }: LevelIllustrati
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.gradientStart} />
-            <Stop offset="1" stopColor={colors.gradientEnd} />
-          </LinearGradient>
-        </Defs>
+        <VerticalGradient
+          id={gradientId}
+          topColor={colors.gradientStart}
+          bottomColor={colors.gradientEnd}
+        />
         <Rect width={1} height={1} fill={`url(#${gradientId})`} />
       </Svg>
       <View style={[styles.motif, { alignItems: motifAlignment }]}>

@@ -1,6 +1,7 @@
 import { useId } from 'react';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import VerticalGradient from './VerticalGradient';
 import { ILLUSTRATION_COLORS as COLORS } from '../theme/palettes';
 import { usePalette } from '../theme/themeContext';
 import type { Level } from '../types/cycle';
@@ -27,12 +28,7 @@ const Sun = ({ transform }: { transform?: string }) => {
 
   return (
     <G transform={transform}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={COLORS.sunTop} />
-          <Stop offset="1" stopColor={COLORS.sunBottom} />
-        </LinearGradient>
-      </Defs>
+      <VerticalGradient id={gradientId} topColor={COLORS.sunTop} bottomColor={COLORS.sunBottom} />
       <Circle r={66.5} fill={COLORS.sunHalo} opacity={0.13} />
       <Circle r={51.3} fill={COLORS.sunHalo} opacity={0.22} />
       <Circle r={38} fill={`url(#${gradientId})`} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -11,13 +10,12 @@ type PanelScreenProps = PropsWithChildren<{ title: string }>;
 
 /** A top bar above a rounded panel in which children scroll. */
 const PanelScreen = ({ title, children }: PanelScreenProps) => {
-  const navigation = useNavigation();
   const bottomPadding = useBottomPadding();
   const styles = useStyles();
 
   return (
     <View style={styles.screen}>
-      <TopBar title={title} onBack={() => navigation.goBack()} />
+      <TopBar title={title} />
       <View style={styles.panel}>
         <ScrollView tabIndex={0} contentContainerStyle={[styles.content, bottomPadding]}>
           {children}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
@@ -11,31 +12,32 @@ import { SPACING, TOP_BAR_HEIGHT } from '../theme/metrics';
 
 type TopBarProps = PropsWithChildren<{
   title?: string;
-  /** Absent on the home screen, whose title is the app's name. */
-  onBack?: () => void;
-  /** Shows Close in place of Back. */
-  isModal?: boolean;
+  /** `stack` has a Back button and `modal` a Close button. `home` styles title as the app's name. */
+  variant?: 'stack' | 'modal' | 'home';
 }>;
 
 /** children are the trailing buttons. */
-const TopBar = ({ title, onBack, isModal, children }: TopBarProps) => {
+const TopBar = ({ title, variant = 'stack', children }: TopBarProps) => {
+  const navigation = useNavigation();
   const { getText } = useLocalization();
   const insets = useSafeAreaInsets();
+  const isHome = variant === 'home';
+  const isModal = variant === 'modal';
 
   return (
     <View style={[styles.bar, { marginTop: insets.top }]}>
-      {onBack && (
+      {!isHome && (
         <RoundButton
           icon={isModal ? X : ArrowLeft}
           label={getText(isModal ? 'common.close' : 'common.back')}
-          onPress={onBack}
+          onPress={() => navigation.goBack()}
         />
       )}
       {title !== undefined && (
         <AppText
           role="heading"
-          variant={onBack ? 'barTitle' : 'brand'}
-          style={[styles.title, !onBack && styles.brand]}
+          variant={isHome ? 'brand' : 'barTitle'}
+          style={[styles.title, isHome && styles.brand]}
         >
           {title}
         </AppText>

@@ -66,6 +66,10 @@ export function matchMarks(
   });
 }
 
+export function getMarkedEvents(matches: MarkMatch[]): Set<CalendarEventRef> {
+  return new Set(matches.map(({ event }) => event));
+}
+
 /** Lists the marks whose eventId occurs nowhere in events. */
 export function listOrphanedMarks(
   marks: ImportantMark[],

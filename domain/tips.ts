@@ -77,8 +77,9 @@ export function selectTips(
     return generalTips;
   }
 
+  const dayStart = getDayStart(day.date, timeZone);
   // A multi-day event is prepared for once, before its first day.
-  const startingEvents = events.filter((event) => event.start >= getDayStart(day.date, timeZone));
+  const startingEvents = events.filter((event) => event.start >= dayStart);
   const planTips = [
     ...selectCategoryTips(tips, day, when === 'dayBefore' ? startingEvents : events),
     ...selectScheduleTips(tips, day, events, timeZone),

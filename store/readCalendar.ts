@@ -2,7 +2,7 @@ import type { AppState, CalendarState } from './types';
 import { LOOK_BACK_DAYS, PREMIUM_HORIZON_DAYS } from '../constants/cycle';
 import { getSelectedCalendarIds } from '../domain/calendarSelection';
 import { removeDuplicateEvents } from '../domain/duplicateEvents';
-import { listOrphanedMarks, matchMarks } from '../domain/importantMarks';
+import { getMarkedEvents, listOrphanedMarks, matchMarks } from '../domain/importantMarks';
 import type { ImportantMark } from '../types/calendar';
 import type { CalendarReader } from '../types/services';
 import { addDays } from '../utils/isoDate';
@@ -39,7 +39,7 @@ async function readSelectedCalendars(
     events = events.concat(searchedEvents.filter((event) => missingIds.has(event.eventId)));
   }
 
-  const markedEvents = new Set(matchMarks(marks, events, timeZone).map(({ event }) => event));
+  const markedEvents = getMarkedEvents(matchMarks(marks, events, timeZone));
   return {
     calendarStatus: 'loaded',
     calendars,

@@ -5,7 +5,7 @@ import { FREE_HORIZON_DAYS, PREMIUM_HORIZON_DAYS } from '../constants/cycle';
 import { getSelectedCalendarIds } from '../domain/calendarSelection';
 import { summarizePlans } from '../domain/eventPriority';
 import { buildForecast, buildForecastDay } from '../domain/forecast';
-import { matchMarks } from '../domain/importantMarks';
+import { getMarkedEvents, matchMarks } from '../domain/importantMarks';
 import { calculateAccuracy, listElapsedDays } from '../domain/lookBack';
 import { listDayEvents } from '../domain/overlap';
 import type { DisplayEvent } from '../types/calendar';
@@ -98,7 +98,7 @@ export const selectMarkMatches = createSelector(
 const selectDisplayEvents = createSelector(
   [(state) => state.events, selectMarkMatches],
   (events, matches): DisplayEvent[] => {
-    const markedEvents = new Set(matches.map(({ event }) => event));
+    const markedEvents = getMarkedEvents(matches);
     return events.map((event) =>
       markedEvents.has(event) ? { ...event, isImportant: true } : event,
     );

@@ -37,7 +37,6 @@ export function buildPaperTheme(isDark: boolean): MD3Theme {
       outlineVariant: palette.outline,
       error: palette.error,
       backdrop: palette.backdrop,
-      elevation: { ...baseTheme.colors.elevation, level3: palette.card },
     },
   };
 }

@@ -57,7 +57,7 @@ const ForecastScreen = ({ navigation }: ScreenProps<'Forecast'>) => {
     <PanelList
       testID="forecast-list"
       topBar={
-        <TopBar title={getText('common.appName')}>
+        <TopBar variant="home" title={getText('common.appName')}>
           <RoundButton
             icon={History}
             label={getText('lookBack.title')}

@@ -11,7 +11,6 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { selectElapsedDays } from '../../store/selectors';
 import { usePalette } from '../../theme/themeContext';
 import type { ForecastDay } from '../../types/cycle';
-import type { ScreenProps } from '../../types/navigation';
 
 /** The rows that fit below the header. */
 const INITIAL_ROW_COUNT = 8;
@@ -20,7 +19,7 @@ const renderDay: ListRenderItem<ForecastDay> = ({ item, index }) => (
   <PastDayRow day={item} isFirst={index === 0} />
 );
 
-const LookBackScreen = ({ navigation }: ScreenProps<'LookBack'>) => {
+const LookBackScreen = () => {
   const days = useAppState(selectElapsedDays);
   const { getText, formatDate } = useLocalization();
   const palette = usePalette();
@@ -29,7 +28,7 @@ const LookBackScreen = ({ navigation }: ScreenProps<'LookBack'>) => {
   return (
     <PanelList
       testID="look-back-list"
-      topBar={<TopBar title={getText('lookBack.title')} onBack={() => navigation.goBack()} />}
+      topBar={<TopBar title={getText('lookBack.title')} />}
       header={<AccuracyHeader />}
       headerColor={palette.background}
       panelHeader={

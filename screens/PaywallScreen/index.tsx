@@ -34,7 +34,7 @@ const PaywallScreen = ({ navigation }: ScreenProps<'Paywall'>) => {
 
   return (
     <SheetScreen
-      topBar={<TopBar isModal onBack={() => navigation.goBack()} />}
+      topBar={<TopBar variant="modal" />}
       header={
         <LevelHeader level="rest" overline={getText('paywall.productName')}>
           <AppText role="heading" variant="headline">

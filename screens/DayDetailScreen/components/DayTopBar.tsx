@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
@@ -14,7 +13,6 @@ import { addDays } from '../../../utils/isoDate';
 type DayTopBarProps = { date: IsoDate; onOpenDay: (date: IsoDate) => void };
 
 const DayTopBar = ({ date, onOpenDay }: DayTopBarProps) => {
-  const navigation = useNavigation();
   const previousDate = addDays(date, -1);
   const nextDate = addDays(date, 1);
   // The horizon begins today. Past days are reached through Look back.
@@ -25,7 +23,7 @@ const DayTopBar = ({ date, onOpenDay }: DayTopBarProps) => {
   const { getText, formatDate } = useLocalization();
 
   return (
-    <TopBar title={formatDate(date, 'medium')} onBack={() => navigation.goBack()}>
+    <TopBar title={formatDate(date, 'medium')}>
       <RoundButton
         icon={ChevronLeft}
         label={getText('day.previous')}

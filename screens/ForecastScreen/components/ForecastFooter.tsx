@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet } from 'react-native';
 
 import Card from '../../../components/Card';
 import Footnote from '../../../components/Footnote';
@@ -9,23 +10,22 @@ import { useAppState } from '../../../hooks/useAppState';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectIsPremium } from '../../../store/selectors';
 import { SPACING } from '../../../theme/metrics';
-import { defineThemedStyles } from '../../../theme/themeContext';
 import type { Navigation } from '../../../types/navigation';
 import { addDays } from '../../../utils/isoDate';
 
 const ForecastFooter = () => {
   const navigation = useNavigation<Navigation>();
   const isPremium = useAppState(selectIsPremium);
-  const lastPremiumDate = useAppState((state) => addDays(state.today, PREMIUM_HORIZON_DAYS - 1));
+  const today = useAppState((state) => state.today);
   const { getText, formatDate } = useLocalization();
-  const styles = useStyles();
+  const lastPremiumDate = addDays(today, PREMIUM_HORIZON_DAYS - 1);
 
   if (isPremium) {
     return <Footnote text={getText('disclaimer.short')} />;
   }
 
   return (
-    <Card style={styles.lockedRow}>
+    <Card isHighlighted style={styles.lockedRow}>
       <LinkRow
         icon={Lock}
         tone="accent"
@@ -39,8 +39,8 @@ const ForecastFooter = () => {
   );
 };
 
-const useStyles = defineThemedStyles((palette) => ({
-  lockedRow: { marginHorizontal: SPACING.lg, backgroundColor: palette.primaryContainer },
-}));
+const styles = StyleSheet.create({
+  lockedRow: { marginHorizontal: SPACING.lg },
+});
 
 export default ForecastFooter;

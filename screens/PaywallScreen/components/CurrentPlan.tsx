@@ -5,15 +5,13 @@ import InfoRow from '../../../components/InfoRow';
 import { useAppState } from '../../../hooks/useAppState';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectSubscriptionStatus } from '../../../store/selectors';
-import { defineThemedStyles } from '../../../theme/themeContext';
 
 const CurrentPlan = () => {
   const status = useAppState(selectSubscriptionStatus);
   const { getText } = useLocalization();
-  const styles = useStyles();
 
   return (
-    <Card style={styles.card}>
+    <Card isHighlighted>
       <InfoRow
         icon={Check}
         tone="accent"
@@ -23,9 +21,5 @@ const CurrentPlan = () => {
     </Card>
   );
 };
-
-const useStyles = defineThemedStyles((palette) => ({
-  card: { backgroundColor: palette.primaryContainer },
-}));
 
 export default CurrentPlan;
